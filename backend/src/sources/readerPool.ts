@@ -1,0 +1,79 @@
+// Parses pages off the main thread, where a stuck one can be stopped.
+import { SECOND } from '@rates/contract';
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+import { builtFile } from '../core/builtFile';
+import type { Log } from '../core/log';
+import type { Limits } from './limits';
+import type { Outline } from './outline';
+import type { PageBytes, ReadOutcome, ReadTask } from './readerWorker';
+import { SourceError } from './sourceError';
+import type { PageReading } from './types';
+
+// The second thread keeps the others moving while one page is stuck.
+const THREADS = 2;
+// Longer than the gap between staggered polls, so that one thread stays warm.
+const IDLE_MS = 15 * SECOND;
+const HEAP = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 8 };
+
+export class ReaderPool {
+  // Queues here, so that a page's time limit starts with its turn.
+  private readonly inTurn = pLimit(THREADS);
+  private readonly threads: Piscina;
+  private closed = false;
+
+  constructor(
+    private readonly limits: Limits,
+    log: Log,
+    filename = builtFile('readerWorker.js'),
+  ) {
+    this.threads = new Piscina({
+      filename,
+      minThreads: 0,
+      maxThreads: THREADS,
+      idleTimeout: IDLE_MS,
+      resourceLimits: HEAP,
+      // A thread that blocks between tasks never collects its garbage.
+      atomics: 'disabled',
+      recordTiming: false,
+      execArgv: [],
+    });
+    this.threads.on('error', err => log.error({ err }, 'reader thread failed'));
+  }
+
+  async read(task: ReadTask): Promise<PageReading> {
+    const outcome = await this.run<ReadOutcome>('default', task);
+    if ('refusal' in outcome) {
+      throw new SourceError(outcome.refusal.kind, outcome.refusal.message);
+    }
+    return outcome.reading;
+  }
+
+  outline({ body, contentType }: PageBytes): Promise<Outline> {
+    return this.run('outline', { body, contentType });
+  }
+
+  async close(): Promise<void> {
+    this.closed = true;
+    await this.threads.destroy();
+  }
+
+  private run<Result>(name: string, task: PageBytes): Promise<Result> {
+    return this.inTurn(async () => {
+      if (this.closed) {
+        throw new SourceError('unreachable', 'the collector is stopping');
+      }
+      const signal = AbortSignal.timeout(this.limits.readMs);
+      try {
+        return await this.threads.run(task, { name, signal });
+      } catch (error) {
+        throw new SourceError(
+          'unreadable',
+          signal.aborted
+            ? `reading the page took over ${this.limits.readMs / SECOND} s`
+            : `reading the page failed: ${error}`,
+        );
+      }
+    });
+  }
+}
