@@ -1,0 +1,36 @@
+// `npm run stand-in`: the sites alone, for a backend that runs separately.
+import { parseArgs } from 'node:util';
+import { runUntilStopped, standInPort } from './launch';
+import { startStandIn } from './standIn';
+
+async function collectAtBackend(): Promise<void> {
+  const { ADMIN_TOKEN, PORT } = process.env;
+  if (!ADMIN_TOKEN) {
+    throw new Error(
+      'The stand-in runs alone. To let it call a backend, start both with the same ADMIN_TOKEN and PORT.',
+    );
+  }
+  const url = `http://127.0.0.1:${Number(PORT || 8000)}/admin/collect`;
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${ADMIN_TOKEN}` },
+  }).catch(() => {
+    throw new Error(`No backend answers at ${url}.`);
+  });
+  if (!response.ok) {
+    throw new Error(`${url} answered ${response.status}.`);
+  }
+}
+
+await runUntilStopped(async onStop => {
+  const { values: flags } = parseArgs({
+    options: { still: { type: 'boolean' }, empty: { type: 'boolean' } },
+  });
+  const standIn = await startStandIn({
+    ...flags,
+    port: standInPort(),
+    collect: collectAtBackend,
+  });
+  onStop(standIn.stop);
+  console.log(`Stand-in: ${standIn.url}`);
+});
