@@ -1,0 +1,13 @@
+<resources>
+  <style name="AppTheme" parent="Theme.AppCompat.NoActionBar">
+    <item name="colorPrimary">@color/gold</item>
+    <item name="colorAccent">@color/gold</item>
+    <item name="android:windowBackground">@color/page</item>
+    <item name="android:editTextBackground">@android:color/transparent</item>
+    <item name="android:statusBarColor">@android:color/transparent</item>
+    <item name="android:navigationBarColor">@android:color/transparent</item>
+  </style>
+  <style name="LaunchTheme" parent="AppTheme">
+    <item name="android:windowBackground">@drawable/launch_screen</item>
+  </style>
+</resources>
