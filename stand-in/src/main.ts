@@ -1,6 +1,5 @@
 // `npm run stand-in`: the sites alone, for a backend that runs separately.
-import { parseArgs } from 'node:util';
-import { runUntilStopped, standInPort } from './launch';
+import { launchOptions, runUntilStopped } from './launch';
 import { startStandIn } from './standIn';
 
 async function collectAtBackend(): Promise<void> {
@@ -23,14 +22,10 @@ async function collectAtBackend(): Promise<void> {
 }
 
 await runUntilStopped(async onStop => {
-  const { values: flags } = parseArgs({
-    options: { still: { type: 'boolean' }, empty: { type: 'boolean' } },
-  });
   const standIn = await startStandIn({
-    ...flags,
-    port: standInPort(),
+    ...launchOptions(),
     collect: collectAtBackend,
   });
   onStop(standIn.stop);
-  console.log(`Stand-in: ${standIn.url}`);
+  return `Stand-in: ${standIn.url}`;
 });

@@ -1,31 +1,30 @@
 // The year before the demo began, as the collector would have recorded it.
 import {
-  BANK_IDS,
   DAY,
   GOLD_ID,
   GOLD_ITEMS,
-  FINE_GRAMS,
   HOUR,
   MINUTE,
   toTicks,
-  type PriceCode,
   type PricePair,
-  type QuoteKind,
   type UnitId,
 } from '@rates/contract';
+import { checkGoldPage } from '../../backend/src/services/rates/goldPage';
+import type { Reading } from '../../backend/src/sources/types';
 import { BANK_SITES } from './bankSites';
-import { bankRates, repricedAt, type Prices } from './market/bankRates';
+import {
+  bankRates,
+  repricedAt,
+  type Prices,
+  type RateRow,
+} from './market/bankRates';
 import { goldPrices, goldRepricedAt, marketGold } from './market/goldPrices';
-
-export interface PastPrice extends PricePair {
-  code: PriceCode;
-  kind: QuoteKind;
-}
+import { leadingPrices } from './pages/wording';
 
 /** What one source showed at one moment. */
-export interface PastPage {
+interface PastPage {
   at: number;
-  prices: PastPrice[];
+  readings: Reading[];
 }
 
 // Closer together towards the present, so that every chart range has a shape
@@ -49,34 +48,33 @@ function inTicks({ buy, sell }: Prices): PricePair {
   return { buy: toTicks(buy), sell: toTicks(sell) };
 }
 
-function pastGold(elapsed: number): PastPrice[] {
+function pastGold(elapsed: number): Reading[] {
   const anchor = marketGold(elapsed);
-  const gram = inTicks(goldPrices(anchor, 'k24'));
-  return GOLD_ITEMS.map(code =>
-    code === 'ounce'
-      ? {
-          code,
-          // The first source gives the ounce in dollars.
-          kind: 'computed',
-          buy: Math.round(gram.buy * FINE_GRAMS.ounce),
-          sell: Math.round(gram.sell * FINE_GRAMS.ounce),
-        }
-      : { code, kind: 'cash', ...inTicks(goldPrices(anchor, code)) },
-  );
+  // The first source gives the ounce in dollars, so the collector computes it.
+  const printed = GOLD_ITEMS.filter(item => item !== 'ounce');
+  return checkGoldPage(
+    printed.map(code => ({
+      code,
+      kind: 'cash',
+      ...inTicks(goldPrices(anchor, code)),
+    })),
+  ).readings;
+}
+
+/** What the collector should make of a row. */
+export function readingOf(row: RateRow): Reading {
+  const kind = row.cash ? 'cash' : 'transfer';
+  return { code: row.code, kind, ...inTicks(leadingPrices(row)) };
 }
 
 /** Oldest first. The last page is the one on show at `startedAt`. */
 export function pastPages(id: UnitId, startedAt: number): PastPage[] {
   return MOMENTS.map(elapsed =>
     id === GOLD_ID
-      ? { at: startedAt + goldRepricedAt(elapsed), prices: pastGold(elapsed) }
+      ? { at: startedAt + goldRepricedAt(elapsed), readings: pastGold(elapsed) }
       : {
           at: startedAt + repricedAt(id, elapsed),
-          prices: bankRates(id, BANK_SITES[id], elapsed).map(row => ({
-            code: row.code,
-            kind: row.cash ? 'cash' : 'transfer',
-            ...inTicks(row.cash ?? row.transfer),
-          })),
+          readings: bankRates(id, BANK_SITES[id], elapsed).map(readingOf),
         },
   );
 }
