@@ -1,0 +1,5 @@
+import type { AppStore } from '../store';
+
+export function startAlerts(_store: AppStore): () => void {
+  return () => {};
+}

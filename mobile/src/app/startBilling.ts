@@ -1,0 +1,5 @@
+import type { AppStore } from '../store';
+
+export function startBilling(_store: AppStore): () => void {
+  return () => {};
+}

@@ -1,0 +1,3 @@
+export const chart = {
+  title: 'حركة السعر',
+} as const;

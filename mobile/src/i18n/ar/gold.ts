@@ -1,0 +1,3 @@
+export const gold = {
+  title: 'أسعار الذهب',
+} as const;

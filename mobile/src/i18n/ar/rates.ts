@@ -1,0 +1,3 @@
+export const rates = {
+  title: 'أسعار البنوك',
+} as const;

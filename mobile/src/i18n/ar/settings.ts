@@ -1,0 +1,4 @@
+export const settings = {
+  title: 'الإعدادات',
+  about: 'عن التطبيق والشروط',
+} as const;

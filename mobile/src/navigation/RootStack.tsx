@@ -1,0 +1,49 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import RateChartScreen from '../screens/chart/RateChartScreen';
+import BankRatesScreen from '../screens/rates/BankRatesScreen';
+import AboutScreen from '../screens/settings/AboutScreen';
+import NotificationSettingsScreen from '../screens/settings/NotificationSettingsScreen';
+import SubscriptionScreen from '../screens/subscription/SubscriptionScreen';
+import { palette } from '../theme';
+import BottomTabs from './BottomTabs';
+import { navigationRef, openWaitingScreen } from './navigationRef';
+import type { StackRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: palette.gold,
+    background: palette.page,
+    card: palette.page,
+    text: palette.text,
+    border: palette.line,
+  },
+};
+
+export default function RootStack() {
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={openWaitingScreen}
+      theme={theme}
+      direction="rtl"
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={BottomTabs} />
+        <Stack.Screen name="BankRates" component={BankRatesScreen} />
+        <Stack.Screen name="RateChart" component={RateChartScreen} />
+        <Stack.Screen
+          name="NotificationSettings"
+          component={NotificationSettingsScreen}
+        />
+        <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export { palette } from './palette';
+export { GUTTER, PAGE_MAX_WIDTH, radius, space, TOUCH_TARGET } from './metrics';
+export { fonts, textStyles, type TextVariant } from './textStyles';
