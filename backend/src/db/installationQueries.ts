@@ -1,0 +1,116 @@
+import { sql } from 'kysely';
+import type { AlertState, Installation } from '../services/alerts/types';
+import type { InstallationRow } from './alertTables';
+import type { Db } from './engine';
+
+function installationOf(row: InstallationRow): Installation {
+  return {
+    key: row.key,
+    revision: row.revision,
+    following: row.following === null ? null : JSON.parse(row.following),
+    journal: JSON.parse(row.journal),
+    seenAt: row.seen_at,
+  };
+}
+
+export function stateColumns({ following, journal }: AlertState) {
+  return {
+    following: following && JSON.stringify(following),
+    journal: JSON.stringify(journal),
+  };
+}
+
+export async function addInstallation(
+  db: Db,
+  key: string,
+  state: AlertState,
+  now: number,
+): Promise<void> {
+  await db
+    .insertInto('installations')
+    .values({ key, revision: 0, seen_at: now, ...stateColumns(state) })
+    .execute();
+}
+
+export async function loadInstallations(
+  db: Db,
+  keys: string[],
+): Promise<Map<string, Installation>> {
+  const query = db.selectFrom('installations').where('key', 'in', keys);
+  const rows = keys.length > 0 ? await query.selectAll().execute() : [];
+  return new Map(rows.map(row => [row.key, installationOf(row)]));
+}
+
+/** Locks the row while `edit` runs. False if there is no such installation. */
+export async function editInstallation(
+  transaction: Db,
+  key: string,
+  now: number,
+  edit: (state: AlertState) => AlertState,
+): Promise<boolean> {
+  const update = transaction
+    .updateTable('installations')
+    .where('key', '=', key);
+  const row = await update
+    .set(eb => ({ revision: eb('revision', '+', 1), seen_at: now }))
+    .returningAll()
+    .executeTakeFirst();
+  if (row) {
+    await update.set(stateColumns(edit(installationOf(row)))).execute();
+  }
+  return row !== undefined;
+}
+
+/**
+ * Writes each journal whose row is still at the revision that was read, in one
+ * statement, and returns the keys of those.
+ */
+export async function storeJournals(
+  db: Db,
+  installations: readonly Installation[],
+  now: number,
+): Promise<Set<string>> {
+  if (installations.length === 0) {
+    return new Set();
+  }
+  const values = installations.map(
+    ({ key, revision, journal }) =>
+      sql`(${key}, ${sql.lit(revision)}, ${JSON.stringify(journal)})`,
+  );
+  const { rows } = await sql<{ key: string }>`
+    with given (id, read_revision, body) as (values ${sql.join(values)})
+    update installations
+    set journal = body, revision = revision + 1, seen_at = ${now}
+    from given where key = id and revision = read_revision
+    returning key`.execute(db);
+  return new Set(rows.map(row => row.key));
+}
+
+export async function countInstallations(db: Db) {
+  return db
+    .selectFrom('installations')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('installations'),
+      fn.count<number>('following').as('alertsOn'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** Looks only at the keys that begin with `prefix`, to keep each step short. */
+export async function removeInstallations(
+  db: Db,
+  prefix: string,
+  seenBefore: { alertsOn: number; alertsOff: number },
+): Promise<number> {
+  const { numDeletedRows } = await db
+    .deleteFrom('installations')
+    .where('key', '>=', prefix)
+    .where('key', '<', `${prefix}g`)
+    .where(eb =>
+      eb('seen_at', '<', seenBefore.alertsOn).or(
+        eb('seen_at', '<', seenBefore.alertsOff).and('following', 'is', null),
+      ),
+    )
+    .executeTakeFirstOrThrow();
+  return Number(numDeletedRows);
+}
