@@ -5,16 +5,16 @@ import type { Clock } from '../core/clock';
 import type { Settings } from '../core/settings';
 import type { Limits } from './limits';
 import { publicLookup } from './publicAddress';
+import type { PageBytes } from './readerWorker';
 import { follow, type Fence } from './site';
 import { SourceError } from './sourceError';
 import { statusFailure } from './statusFailure';
 
-export interface Download {
+export interface Download extends PageBytes {
   /** Where the redirects ended. */
   url: URL;
   status: number;
   headers: Headers;
-  body: Uint8Array;
 }
 
 export interface DownloadOptions {
@@ -61,16 +61,15 @@ function rootCause(error: unknown): string {
 }
 
 export class Downloader {
+  readonly userAgent: string;
   private readonly agent: Agent;
 
   constructor(
-    private readonly settings: Pick<
-      Settings,
-      'SOURCES_BASE_URL' | 'COLLECTOR_USER_AGENT'
-    >,
+    settings: Settings,
     private readonly clock: Clock,
     private readonly limits: Limits,
   ) {
+    this.userAgent = settings.COLLECTOR_USER_AGENT;
     this.agent = new Agent({
       // With a base address, every fence admits that origin alone.
       connect: settings.SOURCES_BASE_URL ? {} : { lookup: publicLookup() },
@@ -134,7 +133,7 @@ export class Downloader {
           // Asks caches on the way to check with the site, and allows a 304.
           'cache-control': 'max-age=0',
           ...options.headers,
-          'user-agent': this.settings.COLLECTOR_USER_AGENT,
+          'user-agent': this.userAgent,
         },
         redirect: 'manual',
         dispatcher: this.agent,
@@ -143,8 +142,13 @@ export class Downloader {
       const { status, headers } = response;
       if (response.ok || status === 304) {
         const maxBytes = options.maxBytes ?? this.limits.pageBytes;
-        const content = await cappedBody(response, maxBytes);
-        return { url, status, headers, body: content };
+        return {
+          url,
+          status,
+          headers,
+          body: await cappedBody(response, maxBytes),
+          contentType: headers.get('content-type') ?? undefined,
+        };
       }
       await response.body?.cancel();
       const location = headers.get('location');

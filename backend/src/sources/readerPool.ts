@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { builtFile } from '../core/builtFile';
 import type { Log } from '../core/log';
+import { ReadBreakdown } from './failures';
 import type { Limits } from './limits';
 import type { Outline } from './outline';
 import type { PageBytes, ReadOutcome, ReadTask } from './readerWorker';
@@ -67,8 +68,7 @@ export class ReaderPool {
       try {
         return await this.threads.run(task, { name, signal });
       } catch (error) {
-        throw new SourceError(
-          'unreadable',
+        throw new ReadBreakdown(
           signal.aborted
             ? `reading the page took over ${this.limits.readMs / SECOND} s`
             : `reading the page failed: ${error}`,

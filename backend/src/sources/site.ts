@@ -9,6 +9,8 @@ export interface Site {
   home: URL;
   /** The address to call for one in the catalogue. */
   locate(address: string): URL;
+  /** The top of the site that holds a page, where robots.txt lives. */
+  rootOf(page: URL): URL;
   /** For anything that may carry prices. */
   pages: Fence;
   /** For scripts, icons and robots.txt, which branches share. */
@@ -28,6 +30,7 @@ function realSite({ home, section }: SourceEntry): Site {
   return {
     home: new URL(home),
     locate: address => new URL(address, home),
+    rootOf: page => new URL('/', page),
     pages: link =>
       section && !section.test(link.pathname) ? null : assets(link),
     assets,
@@ -41,7 +44,13 @@ function standInSite(id: SourceId, home: string, baseUrl: string): Site {
     return new URL(root + pathname + search + hash);
   };
   const fence: Fence = link => (link.href.startsWith(`${root}/`) ? link : null);
-  return { home: locate(home), locate, pages: fence, assets: fence };
+  return {
+    home: locate(home),
+    locate,
+    rootOf: () => locate('/'),
+    pages: fence,
+    assets: fence,
+  };
 }
 
 export function siteOf(

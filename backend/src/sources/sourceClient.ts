@@ -1,39 +1,72 @@
 import type { Clock } from '../core/clock';
 import type { Log } from '../core/log';
 import type { Settings } from '../core/settings';
-import { CATALOGUE, SOURCE_IDS } from './catalogue';
+import { Renderer } from './browser/renderer';
 import { Downloader } from './downloader';
-import { LIMITS } from './limits';
+import { LIMITS, type Limits } from './limits';
+import { PageFinder, type PageMemory } from './pageFinder';
 import { ReaderPool } from './readerPool';
-import { siteOf } from './site';
-import type { SourceClient, SourceId } from './types';
+import { SourceError } from './sourceError';
+import { SourcePages, type PageTools } from './sourcePages';
+import { enabledSources, type Source } from './sourcesFile';
+import { TransferFeed } from './transferPrices';
+import type { ReadHints, SourceClient } from './types';
 
-export interface PageMemory {
-  recall(id: SourceId): Promise<string | null>;
-  remember(id: SourceId, url: string): Promise<void>;
-}
+export type { PageMemory };
 
-export function createSourceClient(options: {
+export interface SourceClientOptions extends Pick<PageTools, 'onPage'> {
   settings: Settings;
   clock: Clock;
   log: Log;
   memory: PageMemory;
-}): SourceClient {
-  const { settings, clock, log } = options;
-  const downloader = new Downloader(settings, clock, LIMITS);
-  const readers = new ReaderPool(LIMITS, log);
+  limits?: Limits;
+}
+
+/** Throws if the operator's settings file is bad. */
+export function createSourceClient({
+  settings,
+  clock,
+  log,
+  memory,
+  limits = LIMITS,
+  onPage,
+}: SourceClientOptions): SourceClient {
+  const sources = enabledSources(settings);
+  const downloader = new Downloader(settings, clock, limits);
+  const readers = new ReaderPool(limits, log);
+  const renderer = new Renderer(settings, downloader, limits);
+  const tools = { clock, downloader, readers, renderer, onPage };
+
+  function pollerFor(source: Source) {
+    const pages = new SourcePages(source, tools);
+    const finder = new PageFinder(pages, memory, log);
+    const feed = source.transfers
+      ? new TransferFeed(source.site.locate(source.transfers), pages, log)
+      : null;
+    return async (hints: ReadHints) => {
+      const { reading } = await finder.find(hints);
+      return feed ? feed.complete(reading, hints) : reading;
+    };
+  }
+  const pollers = new Map(
+    sources.map(source => [source.id, pollerFor(source)]),
+  );
+
   return {
-    ids: SOURCE_IDS,
+    ids: [...pollers.keys()],
     async poll(id, hints) {
-      const entry = CATALOGUE[id];
-      const site = siteOf(id, entry, settings.SOURCES_BASE_URL);
-      const url = site.locate(entry.rates ?? entry.home);
-      const { body, headers } = await downloader.get(url, site.pages);
-      const contentType = headers.get('content-type') ?? undefined;
-      return readers.read({ body, contentType, sourceId: id, ...hints });
+      const poll = pollers.get(id);
+      if (!poll) {
+        throw new SourceError('no-page', `SOURCES_FILE turns ${id} off`);
+      }
+      return poll(hints);
     },
     async close() {
-      await Promise.all([downloader.close(), readers.close()]);
+      await Promise.all([
+        renderer.close(),
+        downloader.close(),
+        readers.close(),
+      ]);
     },
   };
 }
