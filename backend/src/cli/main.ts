@@ -11,6 +11,11 @@ program
   .description('Collects and serves Egyptian bank rates and gold prices.');
 
 program
+  .command('serve')
+  .description('collect prices, and serve the API and the browser app')
+  .action(async () => (await import('./serveCommand')).serveCommand());
+
+program
   .command('read')
   .description("print a saved page's readings")
   .argument('<file>')
