@@ -1,0 +1,105 @@
+// Decides the one word that describes each source to the operator.
+import {
+  bankOf,
+  CENTRAL_BANK_ID,
+  changedAtOf,
+  DAY,
+  GOLD_SOURCE_NAMES,
+  isGoldSourceId,
+  median,
+} from '@rates/contract';
+import { SOURCE_IDS } from '../../sources/catalogue';
+import type { FailureKind } from '../../sources/sourceError';
+import type { SourceId } from '../../sources/types';
+import { emptyBook, type Book, type Market } from '../rates/book';
+
+export type SourceState =
+  | FailureKind
+  | 'working'
+  | 'off'
+  | 'not-polled'
+  | 'awaiting-confirmation'
+  | 'unusable'
+  | 'frozen';
+
+export interface SourceStatus {
+  id: SourceId;
+  name: string;
+  state: SourceState;
+  /** May quote the source's page. Empty when it is working. */
+  cause: string;
+  attemptedAt: number | null;
+  readAt: number | null;
+  changedAt: number | null;
+  quotes: number;
+  held: number;
+}
+
+type Diagnosis = Pick<SourceStatus, 'state' | 'cause'>;
+
+const FROZEN_AFTER = DAY;
+// It publishes once a working day, so Thursday's rate stands through Sunday.
+const CENTRAL_BANK_FROZEN_AFTER = 4 * DAY;
+
+function lastChangeOf(book: Book): number | null {
+  const times = [...book.quotes.values()].map(changedAtOf);
+  return times.length > 0 ? Math.max(...times) : null;
+}
+
+/** Measured against its peers, so a holiday for all of them freezes none. */
+function isFrozen(book: Book, market: Market): boolean {
+  const peers = SOURCE_IDS.filter(
+    id => id !== book.id && isGoldSourceId(id) === isGoldSourceId(book.id),
+  ).flatMap(id => market.get(id) ?? []);
+  const usual = median(
+    peers.flatMap(peer => (peer.failure ? [] : (lastChangeOf(peer) ?? []))),
+  );
+  const allowed =
+    book.id === CENTRAL_BANK_ID ? CENTRAL_BANK_FROZEN_AFTER : FROZEN_AFTER;
+  return usual - (lastChangeOf(book) ?? usual) > allowed;
+}
+
+function diagnose(book: Book, market: Market): Diagnosis {
+  if (book.attemptedAt === null) {
+    return { state: 'not-polled', cause: 'It has not been polled yet.' };
+  }
+  if (book.failure) {
+    return { state: book.failure.kind, cause: book.failure.message };
+  }
+  if (book.holds.size > 0) {
+    const codes = [...book.holds.keys()].join(', ');
+    return { state: 'awaiting-confirmation', cause: `Held: ${codes}.` };
+  }
+  if (book.readAt === null || book.readAt < book.attemptedAt) {
+    return {
+      state: 'unusable',
+      cause:
+        'Its page came, but every price on it was refused, or it is dated over 14 days back.',
+    };
+  }
+  return isFrozen(book, market)
+    ? { state: 'frozen', cause: 'Its prices stand while the others move.' }
+    : { state: 'working', cause: '' };
+}
+
+export function sourceStatuses(
+  market: Market,
+  switchedOn: readonly SourceId[],
+): SourceStatus[] {
+  return SOURCE_IDS.map(id => {
+    const book = market.get(id) ?? emptyBook(id);
+    const diagnosis: Diagnosis = switchedOn.includes(id)
+      ? diagnose(book, market)
+      : { state: 'off', cause: 'It is switched off in SOURCES_FILE.' };
+    return {
+      id,
+      name: isGoldSourceId(id) ? GOLD_SOURCE_NAMES[id] : bankOf(id).nameEn,
+      ...diagnosis,
+      attemptedAt: book.attemptedAt,
+      readAt: book.readAt,
+      changedAt: lastChangeOf(book),
+      quotes: book.quotes.size,
+      held: book.holds.size,
+    };
+  });
+}
