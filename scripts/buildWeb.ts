@@ -1,7 +1,9 @@
 // Builds the app for the browser: tsx scripts/buildWeb.ts [OUTPUT_DIR]
 import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
 const output = resolve(process.argv[2] ?? 'dist/web');
@@ -15,3 +17,11 @@ execFileSync(
     stdio: ['ignore', 2, 2],
   },
 );
+
+// The server sends these in place of the originals.
+for (const name of readdirSync(output, { recursive: true, encoding: 'utf8' })) {
+  if (/\.(js|css|ttf)$/.test(name)) {
+    const file = join(output, name);
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+}

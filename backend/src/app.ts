@@ -23,6 +23,7 @@ import { healthRoutes } from './routers/health';
 import { historyRoutes } from './routers/history';
 import { liveRoutes } from './routers/live';
 import { LARGEST_FRAME } from './routers/liveConnection';
+import { logoRoutes } from './routers/logos';
 import { metricsRoutes } from './routers/metrics';
 import { quoteRoutes } from './routers/quotes';
 import type { RouteContext } from './routers/support/context';
@@ -43,6 +44,7 @@ const PUBLIC_ROUTERS = [
   syncRoutes,
   liveRoutes,
   deviceRoutes,
+  logoRoutes,
   webRoutes,
 ];
 

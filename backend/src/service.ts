@@ -11,7 +11,7 @@ import { createWriteProbe } from './db/writeProbe';
 import { Collector } from './jobs/collector';
 import { runJobsWhileLeading } from './jobs/leaderJobs';
 import { repeat } from './jobs/repeat';
-import { createAlertService } from './services/alerts/alertService';
+import { AlertService } from './services/alerts/alertService';
 import { Board } from './services/rates/board';
 import { Ledger } from './services/rates/ledger';
 import { createSourceClient } from './sources/sourceClient';
@@ -23,6 +23,7 @@ const RELOAD_EVERY = 20 * SECOND;
 export interface ServiceOptions {
   clock?: Clock;
   log?: Log;
+  /** Takes the place of every call to a site, so no logos are fetched. */
   sources?: SourceClient;
   /** False leaves out the scheduled jobs: sources are polled only when told. */
   scheduled?: boolean;
@@ -62,7 +63,7 @@ export async function startService(
       repeat('reload', RELOAD_EVERY, log, () => board.refresh()).stop,
     );
 
-    const alerts = await createAlertService({ database, board, clock, log });
+    const alerts = new AlertService({ database, board, clock, log });
     closers.push(() => alerts.stop());
 
     const ledger = new Ledger(database, board, clock, log);
@@ -72,8 +73,15 @@ export async function startService(
     const collector = new Collector({ sources, ledger, board, clock, log });
     const probeWrites = createWriteProbe(db);
     const backend: Backend = {
-      ...{ settings, clock, log, database, probeWrites },
-      ...{ board, ledger, collector, alerts },
+      settings,
+      clock,
+      log,
+      database,
+      probeWrites,
+      board,
+      ledger,
+      collector,
+      alerts,
     };
 
     const app = await buildApp(backend);
@@ -89,7 +97,9 @@ export async function startService(
       backlog: 8192,
     });
     if (scheduled) {
-      closers.push(runJobsWhileLeading(backend).stop);
+      closers.push(
+        runJobsWhileLeading(backend, { logos: !options.sources }).stop,
+      );
     }
     return { url, backend, collectNow: () => collector.collectNow(), stop };
   } catch (error) {

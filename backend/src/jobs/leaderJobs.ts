@@ -4,17 +4,23 @@ import type { Backend } from '../backend';
 import { writeMeta } from '../db/metaQueries';
 import { removeRejectionsBefore } from '../db/rejectionQueries';
 import { tidyHistory } from '../services/history/upkeep';
+import { startLogoJob } from '../services/logos/logoJob';
 import { repeat, type Job } from './repeat';
 
 export const SIGN_OF_LIFE_EVERY = 15 * SECOND;
 const REJECTIONS_KEPT_FOR = 30 * DAY;
 
-function startJobs(backend: Backend): Job[] {
-  const { collector, alerts, clock, log } = backend;
+interface JobOptions {
+  logos: boolean;
+}
+
+function startJobs(backend: Backend, { logos }: JobOptions): Job[] {
+  const { settings, collector, alerts, clock, log } = backend;
   const { db } = backend.database;
   collector.start();
   return [
     { stop: async () => collector.stop() },
+    ...(logos ? [startLogoJob({ settings, clock, log, db })] : []),
     repeat('sign of life', SIGN_OF_LIFE_EVERY, log, () =>
       writeMeta(db, 'collector_seen_at', String(Date.now())),
     ),
@@ -29,7 +35,10 @@ function startJobs(backend: Backend): Job[] {
 }
 
 /** Runs the jobs whenever this process is the leader. */
-export function runJobsWhileLeading(backend: Backend): Job {
+export function runJobsWhileLeading(
+  backend: Backend,
+  options: JobOptions,
+): Job {
   let jobs: Job[] = [];
   let stopped: Promise<unknown> = Promise.resolve();
   let isClosed = false;
@@ -41,7 +50,7 @@ export function runJobsWhileLeading(backend: Backend): Job {
     if (!isClosed) {
       backend.log.info(leading ? 'collecting' : 'no longer collecting');
       stopJobs();
-      jobs = leading ? startJobs(backend) : [];
+      jobs = leading ? startJobs(backend, options) : [];
     }
   });
   return {

@@ -1,5 +1,9 @@
 // One app's socket, and the limits that keep it from costing the others.
-import type { ClientMessage, ServerMessage } from '@rates/contract';
+import {
+  MAX_ACKS,
+  type ClientMessage,
+  type ServerMessage,
+} from '@rates/contract';
 import type { RawData, WebSocket } from 'ws';
 import { z } from 'zod';
 import type { AlertService } from '../services/alerts/alertService';
@@ -12,7 +16,7 @@ const CLOSE_AS_INVALID = 1008;
 const name = z.string().min(1).max(200);
 const messageSchema: z.ZodType<ClientMessage> = z.discriminatedUnion('type', [
   z.object({ type: z.literal('identify'), deviceId: name, token: name }),
-  z.object({ type: z.literal('ack'), ids: z.array(name).max(100) }),
+  z.object({ type: z.literal('ack'), ids: z.array(name).max(MAX_ACKS) }),
 ]);
 
 export function encode(message: ServerMessage): Buffer {
@@ -79,10 +83,6 @@ export class LiveConnection {
     this.framesSinceBeat = 0;
     this.sendFrame(beat);
     this.socket.ping();
-  }
-
-  close(): void {
-    this.socket.close();
   }
 
   private admitFrame(): boolean {
