@@ -35,7 +35,11 @@ export default function RootStack() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={BottomTabs} />
-        <Stack.Screen name="BankRates" component={BankRatesScreen} />
+        <Stack.Screen
+          name="BankRates"
+          component={BankRatesScreen}
+          getId={({ params }) => params.currency}
+        />
         <Stack.Screen name="RateChart" component={RateChartScreen} />
         <Stack.Screen
           name="NotificationSettings"

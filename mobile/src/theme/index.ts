@@ -1,3 +1,10 @@
 export { palette } from './palette';
-export { GUTTER, PAGE_MAX_WIDTH, radius, space, TOUCH_TARGET } from './metrics';
+export {
+  GUTTER,
+  LARGE_TEXT,
+  PAGE_MAX_WIDTH,
+  radius,
+  space,
+  TOUCH_TARGET,
+} from './metrics';
 export { fonts, textStyles, type TextVariant } from './textStyles';

@@ -1,6 +1,7 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { palette, radius, space } from '../../theme';
+import Divider from './Divider';
 
 interface Props extends ViewProps {
   /** For rows: a hairline between children, and no padding above or below. */
@@ -14,7 +15,7 @@ export default function Card({ divided, style, children, ...rest }: Props) {
         ? Children.map(children, (child, index) =>
             child ? (
               <Fragment>
-                {index > 0 && <View style={styles.divider} />}
+                {index > 0 && <Divider />}
                 {child}
               </Fragment>
             ) : null,
@@ -33,5 +34,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   padded: { paddingVertical: space.md },
-  divider: { height: StyleSheet.hairlineWidth, backgroundColor: palette.line },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { useTextScale } from '../../platform/textScale';
-import { GUTTER, palette, space } from '../../theme';
+import { GUTTER, LARGE_TEXT, palette, space } from '../../theme';
 import AppText from './AppText';
 import Tappable from './Tappable';
 
@@ -16,7 +16,7 @@ interface Props {
 
 export default function ScreenHeader({ title, badge, aside, onBack }: Props) {
   // The header never scrolls away, so large text takes a smaller title.
-  const variant = useTextScale() > 1.3 ? 'price' : 'title';
+  const variant = useTextScale() > LARGE_TEXT ? 'price' : 'title';
   return (
     <View style={styles.header}>
       <View style={styles.lead}>

@@ -1,3 +1,31 @@
 export const rates = {
   title: 'أسعار البنوك',
+  searchCurrency: 'ابحث عن عملة',
+  searchBank: 'ابحث عن بنك',
+  noCurrencyFound: 'لا توجد عملة بهذا الاسم',
+  noBankFound: 'لا يوجد بنك بهذا الاسم',
+  searchAdvice: 'جرّب جزءًا من الاسم، أو الرمز بالإنجليزية.',
+  clearSearch: 'امسح البحث',
+  bestBuys: 'أعلى سعر شراء في البنوك',
+  noBest: 'قارن البنوك',
+  tiedBanks: '{{bank}} وغيره',
+  centralBank: 'البنك المركزي',
+  highestBuyer: 'أعلى البنوك شراءً',
+  bank: 'البنك',
+  reference: 'استرشادي',
+  columns: { buy: 'يشتري منك', sell: 'يبيع لك' },
+  sort: {
+    label: 'ترتيب البنوك',
+    buy: { desc: 'الأعلى شراءً', asc: 'الأقل شراءً' },
+    sell: { desc: 'الأعلى بيعًا', asc: 'الأقل بيعًا' },
+  },
+  amount: {
+    label: 'المبلغ ({{code}})',
+    totals: 'الإجمالي بالجنيه مقابل {{amount}}',
+    ambiguous:
+      'النقطة هنا قد تعني كسرًا أو آلافًا. اكتب {{whole}} أو {{fraction}}.',
+    malformed: 'اكتب المبلغ بالأرقام، مثل 1500 أو 12.5.',
+    tooPrecise: 'اكتب ثلاثة أرقام على الأكثر بعد العلامة العشرية.',
+    tooLarge: 'اكتب مبلغًا أقل من مليار.',
+  },
 } as const;

@@ -1,0 +1,70 @@
+import {
+  bankOf,
+  currencyOf,
+  type BankId,
+  type CurrencyCode,
+  type SidePrice,
+} from '@rates/contract';
+import { memo } from 'react';
+import { shallowEqual } from 'react-redux';
+import { rates } from '../../i18n/ar/rates';
+import { totalText } from '../../rates/amount';
+import { selectBankRow } from '../../rates/bankList';
+import { useAppSelector } from '../../store/hooks';
+import QuoteRow from '../prices/QuoteRow';
+import type { QuoteLayout } from '../prices/useQuoteLayout';
+import BankLogo from './BankLogo';
+
+interface Props {
+  bankId: BankId;
+  currency: CurrencyCode;
+  /** The user's amount, in thousandths of the currency. */
+  amount: number | null;
+  layout: QuoteLayout;
+  detailsOpen: boolean;
+  onToggleDetails(bankId: BankId): void;
+  onOpenChart(bankId: BankId): void;
+}
+
+/** Follows its own quote, so that one bank's change draws one row. */
+function BankRow({
+  bankId,
+  currency,
+  amount,
+  layout,
+  detailsOpen,
+  onToggleDetails,
+  onOpenChart,
+}: Props) {
+  const row = useAppSelector(
+    state => selectBankRow(state, bankId, currency),
+    shallowEqual,
+  );
+  const total = (thousandths: number, { price }: SidePrice) =>
+    totalText(thousandths, price, currencyOf(currency).unit);
+
+  return (
+    <QuoteRow
+      testID={`bank-${bankId}`}
+      subject={`${bankId} ${currency}`}
+      badge={<BankLogo bankId={bankId} />}
+      title={bankOf(bankId).nameAr}
+      layout={layout}
+      {...(row && {
+        subtitle: row.note,
+        quote: row,
+        stale: row.stale,
+        showMove: true,
+        sideNames: rates.columns,
+        best: { buy: row.isBestBuy, sell: row.isBestSell },
+        totals: amount
+          ? { buy: total(amount, row.buy), sell: total(amount, row.sell) }
+          : undefined,
+        details: { open: detailsOpen, onToggle: () => onToggleDetails(bankId) },
+        onPress: () => onOpenChart(bankId),
+      })}
+    />
+  );
+}
+
+export default memo(BankRow);

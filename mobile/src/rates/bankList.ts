@@ -1,0 +1,55 @@
+// What Bank rates shows for one currency.
+import {
+  bankOf,
+  changedAtOf,
+  currencyOf,
+  isStale,
+  type BankId,
+  type CurrencyCode,
+} from '@rates/contract';
+import { t } from '../i18n';
+import type { RootState } from '../store';
+import { selectNow } from '../store/clockSlice';
+import { selectBankQuotes, selectQuote } from '../store/rateSelectors';
+import { dotted } from '../utils/bidi';
+import { momentText } from '../utils/timeText';
+import { orderBanks } from './bankOrder';
+import { selectBestBanks } from './bestSelectors';
+
+export function selectBankOrder(state: RootState, currency: CurrencyCode) {
+  return orderBanks(selectBankQuotes(state, currency), state.uiPrefs);
+}
+
+export function selectHighestPrice(state: RootState, currency: CurrencyCode) {
+  const quotes = selectBankQuotes(state, currency);
+  return Math.max(0, ...quotes.map(quote => quote.sell.price));
+}
+
+/** Flat, so that a row is drawn again only when what it shows changes. */
+export function selectBankRow(
+  state: RootState,
+  bankId: BankId,
+  currency: CurrencyCode,
+) {
+  const quote = selectQuote(state, bankId, currency);
+  if (!quote) {
+    return null;
+  }
+  const now = selectNow(state);
+  const stale = isStale(quote, now);
+  const best = selectBestBanks(state, currency);
+  return {
+    buy: quote.buy,
+    sell: quote.sell,
+    stale,
+    isBestBuy: best.buy.includes(bankId),
+    isBestSell: best.sell.includes(bankId),
+    note: dotted(
+      stale && t('prices.stale'),
+      bankOf(bankId).isCentral && t('rates.reference'),
+      quote.kind === 'transfer' && t('prices.transfer'),
+      momentText(changedAtOf(quote), now),
+      currencyOf(currency).unit === 100 && t('prices.perHundredYen'),
+    ),
+  };
+}
