@@ -1,0 +1,1 @@
+export const getUniqueId = async () => 'dd96dec43fb81c97';

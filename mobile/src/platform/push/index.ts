@@ -1,0 +1,3 @@
+import { createBackendPushChannel } from './backendPushChannel';
+
+export const pushChannel = createBackendPushChannel();
