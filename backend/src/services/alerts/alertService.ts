@@ -56,7 +56,7 @@ export class AlertService {
     this.dispatcher = new Dispatcher(db, currentTrails, clock, log);
     board.on('change', () => this.dispatcher.run());
     peers.onAnnouncement('installations', key => this.dispatcher.reread(key));
-    this.ticker = setInterval(() => this.dispatcher.tick(), TICK_MS).unref();
+    this.ticker = setInterval(() => this.deliverDue(), TICK_MS).unref();
   }
 
   /** Always a new installation: knowing a device id gives no hold on another. */
@@ -106,6 +106,11 @@ export class AlertService {
 
   attach(connection: Connection): SocketSession {
     return new SocketSession(connection, this.dispatcher);
+  }
+
+  /** Resolves once every socket has been sent what it is due by now. */
+  deliverDue(): Promise<void> {
+    return this.dispatcher.tick();
   }
 
   /** `connected` counts this process's sockets alone. */

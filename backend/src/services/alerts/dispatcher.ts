@@ -83,7 +83,7 @@ export class Dispatcher {
   }
 
   /** Serves those whose wait has ended, and retries after a failure. */
-  tick(): void {
+  tick(): Promise<void> {
     const now = this.clock.now();
     for (const presence of this.presences.values()) {
       if (presence.wakeAt <= now) {
@@ -91,6 +91,7 @@ export class Dispatcher {
       }
     }
     this.run();
+    return this.running ?? Promise.resolve();
   }
 
   /** Brings the trails up to date even if nobody waits, which wakes followers. */

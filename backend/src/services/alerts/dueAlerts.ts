@@ -18,7 +18,7 @@ import {
   needsBaseline,
   newestChange,
 } from './following';
-import { movesToAnnounce, type Move } from './moves';
+import { weighMoves, type Move } from './moves';
 import { isQuiet, nextPossibleQuietEnd } from './quietHours';
 import type {
   AlertState,
@@ -68,20 +68,31 @@ function withNewAlert(
   if (last && now < last.handedAt + ALERT_GAP) {
     return journal;
   }
-  const baseline = journal.baselines[code];
-  const moves = movesToAnnounce(trails, following, last, baseline, now);
-  if (moves.length === 0) {
+  const { moves, anyCounted } = weighMoves(
+    following,
+    journal,
+    code,
+    trails,
+    now,
+  );
+  // Steps below a minimum are left to add up. A rise and its fall are settled,
+  // or the fall would become news once the rise was six hours old.
+  if (moves.length === 0 && (!anyCounted || following.minMovePercent > 0)) {
     return journal;
+  }
+  const settledUpTo = { ...journal.settledUpTo, [code]: newestChange(trails) };
+  if (moves.length === 0) {
+    return { ...journal, settledUpTo };
   }
   const largest = moves.reduce((a, b) => (b.percent > a.percent ? b : a));
   const mark: Mark = {
     handedAt: now,
     firstAt: Math.min(...moves.map(move => move.firstAt)),
-    upTo: newestChange(trails),
     unacknowledged: alertOf(`${code}-${now}`, code, largest, moves.length - 1),
   };
   return {
     ...journal,
+    settledUpTo,
     marks: { ...journal.marks, [code]: mark },
     baselines: needsBaseline(following)
       ? { ...journal.baselines, [code]: baselineOf(following, trails) }
@@ -91,11 +102,7 @@ function withNewAlert(
 
 function isStillTrue(alert: RateAlert, trails: readonly Trail[]): boolean {
   const trail = trails.find(({ bankId }) => bankId === alert.bankId);
-  return (
-    trail?.kind === alert.kind &&
-    toPounds(trail.price.buy) === alert.buy &&
-    toPounds(trail.price.sell) === alert.sell
-  );
+  return trail?.kind === alert.kind && trail.changedAt === Date.parse(alert.at);
 }
 
 /** The price that a test alert shows: a followed bank's where there is one. */

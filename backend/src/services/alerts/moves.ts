@@ -3,22 +3,28 @@ import {
   ALERT_GAP,
   ALERT_LIFE,
   isStale,
+  type CurrencyCode,
   type PricePair,
   type RateAlert,
 } from '@rates/contract';
 import { followsBank } from './following';
 import { isQuiet, lastQuietEnd } from './quietHours';
-import type { Baseline, Change, Following, Mark, Trail } from './types';
+import type {
+  Baseline,
+  Change,
+  Following,
+  Journal,
+  Mark,
+  Trail,
+} from './types';
 
-interface Cause {
+export interface Move {
+  trail: Trail;
   reason: RateAlert['reason'];
   from: PricePair;
-  firstAt: number;
-}
-
-export interface Move extends Cause {
-  trail: Trail;
   percent: number;
+  /** When it became news, which opens the silent window. */
+  firstAt: number;
 }
 
 /** The side that moved further decides, so a wider spread is a move too. */
@@ -55,53 +61,55 @@ function catchUpMoment(
   return moment >= since && moment <= now ? moment : undefined;
 }
 
-export function movesToAnnounce(
-  trails: readonly Trail[],
+/** `anyCounted` says whether some change counted, even if it came to nothing. */
+export function weighMoves(
   following: Following,
-  mark: Mark | undefined,
-  baseline: Baseline | undefined,
+  journal: Journal,
+  code: CurrencyCode,
+  trails: readonly Trail[],
   now: number,
-): Move[] {
+): { moves: Move[]; anyCounted: boolean } {
   const { minMovePercent, catchUp } = following;
+  const mark = journal.marks[code];
   const countsFrom = Math.max(
     now - ALERT_LIFE,
     following.since + 1,
-    mark ? Math.max(mark.upTo + 1, mark.firstAt + ALERT_GAP) : 0,
+    (journal.settledUpTo[code] ?? 0) + 1,
+    mark ? mark.firstAt + ALERT_GAP : 0,
   );
+  const caughtUpAt = catchUp ? catchUpMoment(following, mark, now) : undefined;
+  const usesBaseline = minMovePercent > 0 || caughtUpAt !== undefined;
   const counts = ({ at }: Change) =>
     at >= countsFrom && !isQuiet(following, at);
-  const caughtUpAt = catchUp ? catchUpMoment(following, mark, now) : undefined;
-  const fromBaseline = minMovePercent > 0 || caughtUpAt !== undefined;
-  const isEnough = (percent: number) =>
-    percent > 0 && percent >= minMovePercent;
-
-  function causeOf(trail: Trail): Cause | undefined {
-    const reference = fromBaseline ? baselinePrice(trail, baseline) : undefined;
-    const first = trail.changes.find(counts);
-    const last = first && trail.changes.findLast(counts);
-    // Judged at the last change that counts, so a silent one tips no balance.
-    if (first && last && percentMoved(first.from, last.to) > 0) {
-      const from = reference ?? first.from;
-      if (isEnough(percentMoved(from, last.to))) {
-        return { reason: 'change', from, firstAt: first.at };
-      }
-    }
-    return reference && caughtUpAt !== undefined
-      ? { reason: 'catch-up', from: reference, firstAt: caughtUpAt }
-      : undefined;
-  }
+  const isEnough = (from: PricePair, to: PricePair) => {
+    const percent = percentMoved(from, to);
+    return percent > 0 && percent >= minMovePercent;
+  };
 
   const moves: Move[] = [];
+  let anyCounted = false;
   for (const trail of trails) {
-    const cause =
-      (trail.changedAt >= countsFrom || caughtUpAt !== undefined) &&
-      followsBank(following, trail.bankId) &&
-      !isStale(trail, now) &&
-      causeOf(trail);
-    const percent = cause ? percentMoved(cause.from, trail.price) : 0;
-    if (cause && isEnough(percent)) {
-      moves.push({ ...cause, trail, percent });
+    if (
+      (trail.changedAt < countsFrom && caughtUpAt === undefined) ||
+      !followsBank(following, trail.bankId) ||
+      isStale(trail, now)
+    ) {
+      continue;
+    }
+    const first = trail.changes.find(counts);
+    const last = first && trail.changes.findLast(counts);
+    const from =
+      (usesBaseline ? baselinePrice(trail, journal.baselines[code]) : null) ??
+      first?.from;
+    // Judged at the last change that counts, so a silent one tips no balance.
+    const byChange = from && first && last && isEnough(from, last.to);
+    const firstAt = byChange ? first.at : caughtUpAt;
+    anyCounted ||= first !== undefined;
+    if (from && firstAt !== undefined && isEnough(from, trail.price)) {
+      const reason = byChange ? 'change' : 'catch-up';
+      const percent = percentMoved(from, trail.price);
+      moves.push({ trail, reason, from, percent, firstAt });
     }
   }
-  return moves;
+  return { moves, anyCounted };
 }

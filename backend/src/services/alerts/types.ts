@@ -45,8 +45,6 @@ export interface Mark {
   handedAt: number;
   /** The first change that it announced, which opens the silent window. */
   firstAt: number;
-  /** The newest change that was known at the time. */
-  upTo: number;
   unacknowledged: RateAlert | null;
 }
 
@@ -57,6 +55,8 @@ export type Baseline = Partial<
 
 export interface Journal {
   marks: Partial<Record<CurrencyCode, Mark>>;
+  /** Changes up to this time were announced, or found to cancel out. */
+  settledUpTo: Partial<Record<CurrencyCode, number>>;
   /** Kept only for a minimum move or catch-up, which measure from them. */
   baselines: Partial<Record<CurrencyCode, Baseline>>;
   test: { id: string; askedAt: number } | null;
@@ -68,7 +68,12 @@ export interface AlertState {
   journal: Journal;
 }
 
-export const EMPTY_JOURNAL: Journal = { marks: {}, baselines: {}, test: null };
+export const EMPTY_JOURNAL: Journal = {
+  marks: {},
+  settledUpTo: {},
+  baselines: {},
+  test: null,
+};
 
 export interface Installation extends AlertState {
   key: string;
