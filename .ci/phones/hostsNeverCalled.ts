@@ -1,0 +1,1 @@
+export const HOSTS_NEVER_CALLED = {};
