@@ -1,45 +1,75 @@
-import { isCurrencyCode, toTicks, type Ticks } from '@rates/contract';
-import { loadBuffer } from 'cheerio';
+import {
+  GOLD_ITEMS,
+  isCurrencyCode,
+  isGoldSourceId,
+  toPounds,
+  type Ticks,
+} from '@rates/contract';
+import { decodeBuffer } from 'encoding-sniffer';
 import { SourceError } from '../sourceError';
-import type { PageReading, Reading, SourceId } from '../types';
+import type { PageReading, SourceId } from '../types';
+import { chooseReadings } from './choose';
+import { readDocument } from './documents';
+import { checkLimit } from './limits';
+import { offersOf } from './offers';
+import { dateOfPrices } from './pageDate';
+import { listOfRows, PARTICULARS } from './particulars';
+import { refusalOf } from './refusal';
 
 export interface ReadOptions {
-  sourceId?: SourceId;
-  usd?: Ticks;
-  contentType?: string;
+  sourceId?: SourceId | undefined;
+  /** The approximate dollar rate, which settles units. */
+  usd?: Ticks | undefined;
+  contentType?: string | undefined;
 }
 
-export function readPage(body: Uint8Array, options: ReadOptions): PageReading {
-  const $ = loadBuffer(Buffer.from(body), {
-    encoding: { defaultEncoding: 'utf-8' },
-  });
-  const readings: Reading[] = [];
-  let buyAt = -1;
-  let sellAt = -1;
-  for (const row of $('tr')) {
-    const cells = $(row)
-      .children()
-      .toArray()
-      .map(cell => $(cell).text().trim());
-    const code = cells.find(isCurrencyCode);
-    if (!code) {
-      buyAt = cells.findIndex(cell => /buy|شراء/i.test(cell));
-      sellAt = cells.findIndex(cell => /sell|بيع/i.test(cell));
-    } else if (buyAt >= 0 && sellAt >= 0) {
-      const [buy, sell] = [Number(cells[buyAt]), Number(cells[sellAt])];
-      readings.push({
-        code,
-        buy: toTicks(buy || 0),
-        sell: toTicks(sell || 0),
-        kind: 'cash',
-      });
-    }
-  }
+/** Throws a `SourceError` where the page gives no reading at all. */
+export function readPage(
+  body: Uint8Array,
+  { sourceId, usd, contentType }: ReadOptions,
+): PageReading {
+  const particulars = (sourceId && PARTICULARS[sourceId]) ?? {};
+  const document = readDocument(
+    textOf(body, contentType),
+    particulars.fieldSides,
+  );
+  const { page } = document;
+  const known =
+    page &&
+    particulars.rows &&
+    listOfRows(page.elements, page.sheet.pieces, particulars.rows);
+
+  const isGold = sourceId !== undefined && isGoldSourceId(sourceId);
+  const { readings, skipped } = chooseReadings(
+    offersOf(
+      known?.figures.length ? [known] : document.lists,
+      isGold ? code => GOLD_ITEMS.some(item => item === code) : isCurrencyCode,
+      usd ? toPounds(usd) : undefined,
+    ),
+  );
   if (readings.length === 0) {
+    throw refusalOf(document, skipped);
+  }
+  return {
+    readings,
+    // An ounce in dollars is no fault: the collector works one out in pounds.
+    skipped: skipped.filter(({ code }) => code !== 'ounce'),
+    datedAt: page ? dateOfPrices(page.sheet, particulars) : null,
+  };
+}
+
+function textOf(body: Uint8Array, contentType = ''): string {
+  checkLimit('size', body.length);
+  const text = decodeBuffer(Buffer.from(body), {
+    transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType)?.[1],
+    defaultEncoding: 'utf-8',
+    maxBytes: 8192,
+  });
+  if (text.startsWith('%PDF') || text.slice(0, 64).includes('\0')) {
     throw new SourceError(
       'unreadable',
-      `No rates found for ${options.sourceId ?? 'this page'}.`,
+      'The page is a picture or a file, not text.',
     );
   }
-  return { readings, skipped: [], datedAt: null };
+  return text;
 }

@@ -1,0 +1,102 @@
+// Splits a run of text into labels and the values between them.
+import { foldText } from '@rates/contract';
+import { joinKarats } from './goldNames';
+import { labelOf, type Label } from './labels';
+import {
+  amountOf,
+  BLANK,
+  isUnitCount,
+  UNREADABLE,
+  type Amount,
+} from './numbers';
+import { isKnownWord } from './vocabulary';
+
+export type Token =
+  | { type: 'label'; label: Label }
+  | { type: 'number' | 'blank'; amount: Amount }
+  /** A date, a time, a percentage or a signed change. */
+  | { type: 'aside'; amount: Amount };
+
+export const BLANK_TOKEN: Token = { type: 'blank', amount: BLANK };
+
+const NOTHING =
+  /^(?:[-–—_*. ]+|n[/.]?a\.?|nil|null|غير متاح|غير متوفر|لا يوجد)$/;
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}';
+const ASIDES = [
+  /\d{1,4}(?:\/\d\d?\/|-\d\d?-|\.\d\d?\.)\d{2,4}(?![\d.])/.source,
+  `\\d\\d?[ -]${MONTH},?[ -]\\d{4}|\\b${MONTH} \\d\\d?,? \\d{4}`,
+  /\d\d?:\d\d(?::\d\d)?(?![\d.])(?: ?[ap]m\b)?/.source,
+  /[-+]?\d[\d.,]{0,12} ?[%٪]|\+ ?\d[\d.,]*/.source,
+].join('|');
+const NUMBER =
+  /(?:(?<![^ (:])-)?(?:(?<![\p{L}.])\.)?(?<!\bk\d{0,2})\d(?:[\d.,]*\d)?/u
+    .source;
+const VALUE = new RegExp(`(${ASIDES})|${NUMBER}`, 'gu');
+const HAS_WORDS = /[\p{L}$€£]/u;
+
+export function tokensOf(text: string): Token[] {
+  const folded = foldText(text.normalize('NFKC'));
+  if (NOTHING.test(folded)) {
+    return [BLANK_TOKEN];
+  }
+  const line = joinKarats(folded).replace(/(?<=\d)،(?=\d)/g, ',');
+  const tokens: Token[] = [];
+  let from = 0;
+  for (const { 0: digits, 1: aside, index } of line.matchAll(VALUE)) {
+    tokens.push(...labelsOf(line.slice(from, index)));
+    from = index + digits.length;
+    tokens.push(
+      aside
+        ? { type: 'aside', amount: UNREADABLE }
+        : {
+            type: 'number',
+            amount: isGarbled(line, index, from)
+              ? UNREADABLE
+              : amountOf(digits),
+          },
+    );
+  }
+  return withUnitsNamed(tokens.concat(labelsOf(line.slice(from))));
+}
+
+function labelsOf(words: string): Token[] {
+  return words
+    .split(/[|•]/)
+    .filter(part => HAS_WORDS.test(part))
+    .map(part => ({ type: 'label', label: labelOf(part) }));
+}
+
+/** "48.1O" is a slip of the finger; "48.1EGP" is not. */
+function isGarbled(line: string, start: number, end: number): boolean {
+  const around = [
+    /\p{L}+$/u.exec(line.slice(Math.max(0, start - 12), start)),
+    /^\p{L}+(?!\.\p{L})/u.exec(line.slice(end, end + 12)),
+  ];
+  return around.some(word => word && !isKnownWord(word[0]));
+}
+
+/** The 100 of "Yen (100)" or "Buy per 100" belongs to the label. */
+function withUnitsNamed(tokens: Token[]): Token[] {
+  const numbers = tokens.filter(token => token.type === 'number').length;
+  return tokens.filter((token, at) => {
+    if (token.type !== 'number' || !isUnitCount(token.amount)) {
+      return true;
+    }
+    const per = token.amount.value;
+    const labels = [tokens[at - 1], tokens[at + 1]].flatMap(near =>
+      near?.type === 'label' ? [near.label] : [],
+    );
+    const named = labels.find(
+      ({ subject, sides }) =>
+        subject &&
+        subject.code !== 'EGP' &&
+        (per === 1 ||
+          subject.code === 'JPY' ||
+          (numbers === 1 && sides.length === 0)),
+    );
+    if (named?.subject) {
+      named.subject = { ...named.subject, per };
+    }
+    return !named && !labels.some(({ role }) => role === 'unit');
+  });
+}

@@ -1,0 +1,148 @@
+// Decides which currency each piece of the page belongs to.
+import { isUnitCount } from '../language/numbers';
+import {
+  agreedSubject,
+  CERTAINTY,
+  surest,
+  type Subject,
+} from '../language/subject';
+import { labelAt, type Piece } from './layout';
+import { closest, type Element } from './markup';
+
+/** One currency's row, card or stretch of a ticker. */
+export interface Entry {
+  /** Several where a line of names heads lines of prices. */
+  subjects: Subject[];
+  start: number;
+  end: number;
+}
+
+/** Names with no price between them. */
+interface Cluster {
+  names: Subject[];
+  start: number;
+  end: number;
+}
+
+const LONGEST_ENTRY = 60;
+
+/** For each piece, the entry that it is in. */
+export function entriesOf(pieces: Piece[]): (Entry | undefined)[] {
+  const pricesBefore = [0];
+  pieces.forEach(({ token }, at) => {
+    const isPrice = token.type === 'number' && !isUnitCount(token.amount);
+    pricesBefore.push((pricesBefore[at] ?? 0) + (isPrice ? 1 : 0));
+  });
+  const pricesIn = (start: number, end: number) =>
+    (pricesBefore[end] ?? 0) - (pricesBefore[start] ?? 0);
+
+  // A name's home is the smallest element that holds it and two prices.
+  const homes = new Map<Element, Cluster[]>();
+  pieces.forEach(({ box }, at) => {
+    const subject = nameAt(pieces, at);
+    const home = subject && closest(box, e => pricesIn(e.start, e.end) >= 2);
+    if (!home) {
+      return;
+    }
+    const clusters = homes.get(home) ?? [];
+    homes.set(home, clusters);
+    const last = clusters.at(-1);
+    if (
+      last &&
+      pricesIn(last.end, at) === 0 &&
+      belongs(pieces, last, subject, at)
+    ) {
+      last.names.push(subject);
+      last.end = at + 1;
+    } else {
+      clusters.push({ names: [subject], start: at, end: at + 1 });
+    }
+  });
+
+  const owners = new Array<Entry | undefined>(pieces.length);
+  for (const [home, clusters] of [...homes].sort(
+    ([a], [b]) => b.depth - a.depth,
+  )) {
+    for (const entry of entriesIn(home, clusters)) {
+      // Smaller homes came first, and end an entry that runs into them.
+      let at = entry.start;
+      for (; at < entry.end && !owners[at]; at++) {
+        owners[at] = entry;
+      }
+      entry.end = at;
+    }
+  }
+  return owners;
+
+  function entriesIn(home: Element, clusters: Cluster[]): Entry[] {
+    const [first, last] = [clusters[0], clusters.at(-1)] as [Cluster, Cluster];
+    const names = clusters.flatMap(cluster => cluster.names);
+    const isOneCurrency =
+      new Set(clusters.map(cluster => agreedSubject(cluster.names)?.code))
+        .size === 1;
+    if (
+      isOneCurrency &&
+      home.end - home.start <= LONGEST_ENTRY &&
+      !owners.slice(home.start, home.end).some(Boolean)
+    ) {
+      return [{ subjects: lineUp(names), start: home.start, end: home.end }];
+    }
+    const namesFollow =
+      pricesIn(last.end, home.end) === 0 &&
+      pricesIn(Math.max(home.start, first.start - 2), first.start) > 0;
+    return clusters.map((cluster, index) => ({
+      subjects: lineUp(cluster.names),
+      ...(namesFollow
+        ? { start: clusters[index - 1]?.end ?? home.start, end: cluster.end }
+        : {
+            start: cluster.start,
+            end: endOf(pieces, cluster, clusters[index + 1]?.start ?? home.end),
+          }),
+    }));
+  }
+}
+
+function nameAt(pieces: Piece[], at: number): Subject | undefined {
+  const subject = labelAt(pieces, at)?.subject;
+  return subject?.code === 'EGP' ? undefined : subject;
+}
+
+/** A different currency starts afresh unless it follows straight on. */
+function belongs(
+  pieces: Piece[],
+  cluster: Cluster,
+  subject: Subject,
+  at: number,
+) {
+  const previous = cluster.names.at(-1);
+  const isRival =
+    previous?.code !== subject.code &&
+    previous?.certainty === subject.certainty;
+  return at - cluster.end <= (isRival ? 0 : 4);
+}
+
+function lineUp(names: Subject[]): Subject[] {
+  const sure = names.some(name => name.certainty >= CERTAINTY.stranger)
+    ? names.filter(name => name.certainty >= CERTAINTY.stranger)
+    : surest(names);
+  const line = sure.filter((name, at) => name.code !== sure[at - 1]?.code);
+  const agreed = agreedSubject(names);
+  return agreed && agreed.code !== 'other' && line.length < 3 ? [agreed] : line;
+}
+
+/** After its values, unknown words may be a currency that we do not know. */
+function endOf(pieces: Piece[], cluster: Cluster, limit: number): number {
+  const end = Math.min(
+    limit,
+    cluster.end + LONGEST_ENTRY * cluster.names.length,
+  );
+  let hasValues = false;
+  for (let at = cluster.end; at < end; at++) {
+    const label = labelAt(pieces, at);
+    if (hasValues && label && label.unknown > 0 && label.sides.length === 0) {
+      return at;
+    }
+    hasValues ||= pieces[at]?.token.type === 'number';
+  }
+  return end;
+}

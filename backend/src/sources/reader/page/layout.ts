@@ -1,0 +1,151 @@
+// Turns elements into the pieces that a visitor sees, in reading order.
+import { westernDigits } from '@rates/contract';
+import type { Label } from '../language/labels';
+import { BLANK_TOKEN, tokensOf, type Token } from '../language/tokens';
+import { checkLimit } from '../limits';
+import type { Element } from './markup';
+import { labelOfPicture } from './pictures';
+
+interface Setting {
+  /** Hidden, or in the page's margins. */
+  isMinor: boolean;
+  isLink: boolean;
+}
+
+export interface Piece extends Setting {
+  token: Token;
+  /** The cell, line or link that it is in. */
+  box: Element;
+  /** All of that box's run of text. */
+  text: string;
+}
+
+const tags = (names: string) => new Set(names.split(' '));
+const UNSEEN = tags('script style title select textarea svg del s strike');
+const INLINE = tags(
+  'span b i u em strong font small big sup sub bdi bdo abbr nobr mark code ins o:p img br wbr input',
+);
+const LINKS = tags('a button nav');
+const MARGINS = tags('header footer nav aside marquee template');
+const MARGIN_CLASS = /ticker|marquee/i;
+const HIDDEN_STYLE = /display\s*:\s*none/i;
+
+export function labelAt(pieces: Piece[], at: number): Label | undefined {
+  const token = pieces[at]?.token;
+  return token?.type === 'label' ? token.label : undefined;
+}
+
+/** Also gives each element its range of pieces. */
+export function layOut(root: Element): Piece[] {
+  const pieces: Piece[] = [];
+  let numbers = 0;
+  let text = '';
+
+  function add(token: Token, box: Element, setting: Setting): void {
+    checkLimit('pieces', pieces.push({ token, box, text, ...setting }));
+    numbers += token.type === 'number' ? 1 : 0;
+  }
+
+  function endRun(box: Element, setting: Setting): void {
+    if (text.trim() !== '') {
+      tokensOf(text).forEach(token => add(token, box, setting));
+    }
+    text = '';
+  }
+
+  function visitChildren(parent: Element, box: Element, setting: Setting) {
+    const isRow = isRowOfCells(parent);
+    for (const child of parent.children) {
+      if (typeof child === 'string') {
+        text += continuesNumber(text, child) ? child : ` ${child}`;
+        continue;
+      }
+      if (UNSEEN.has(child.tag)) {
+        continue;
+      }
+      const picture = labelOfPicture(child);
+      if (picture) {
+        add({ type: 'label', label: picture }, box, setting);
+      }
+      if (child.tag === 'br') {
+        text += ' ';
+      } else if (child.tag === 'input') {
+        text += ` ${shownValue(child)} `;
+      } else if (
+        !INLINE.has(child.tag) ||
+        isHidden(child) ||
+        (isRow && child.tag !== 'img')
+      ) {
+        endRun(box, setting);
+        visitBox(child, setting);
+      } else {
+        visitChildren(child, box, setting);
+      }
+    }
+  }
+
+  function visitBox(box: Element, outer: Setting): void {
+    const hidden = isHidden(box);
+    const setting = {
+      isMinor:
+        outer.isMinor ||
+        hidden ||
+        MARGINS.has(box.tag) ||
+        MARGIN_CLASS.test(box.attributes.class ?? ''),
+      isLink: outer.isLink || LINKS.has(box.tag),
+    };
+    const numbersBefore = numbers;
+    box.start = pieces.length;
+    visitChildren(box, box, setting);
+    endRun(box, setting);
+    if (hidden && numbers - numbersBefore < 2) {
+      // A closed tab holds prices of its own. A hidden cell is only in the way.
+      pieces.length = box.start;
+      numbers = numbersBefore;
+      box.children = [];
+    } else if (pieces.length === box.start && box.tag !== 'hr') {
+      add(BLANK_TOKEN, box, setting);
+    }
+    box.end = pieces.length;
+  }
+
+  visitBox(root, { isMinor: false, isLink: false });
+  return pieces;
+}
+
+function isHidden({ attributes }: Element): boolean {
+  return 'hidden' in attributes || HIDDEN_STYLE.test(attributes.style ?? '');
+}
+
+function shownValue({ attributes }: Element): string {
+  const isFixed = 'readonly' in attributes || 'disabled' in attributes;
+  return isFixed && attributes.type !== 'hidden'
+    ? (attributes.value ?? '')
+    : '';
+}
+
+/** Three or more spans side by side are cells; fewer are parts of one phrase. */
+function isRowOfCells({ tag, children }: Element): boolean {
+  let cells = 0;
+  for (const child of children) {
+    if (typeof child !== 'string') {
+      cells += child.tag === 'br' || child.tag === 'img' ? 0 : 1;
+    } else if (child.trim() !== '') {
+      return false;
+    }
+  }
+  return cells >= 3 && tag !== 'td' && tag !== 'th';
+}
+
+/** Editors split numbers with tags, as in `48.<b>25</b>`. */
+function continuesNumber(before: string, next: string): boolean {
+  const [head] = /[\d.,]+$/.exec(westernDigits(before.slice(-16))) ?? [];
+  if (!head) {
+    return false;
+  }
+  const [tail] = /^[\d.,]+/.exec(westernDigits(next.slice(0, 16))) ?? [];
+  const mayBeUnitCount = /^1(00)?$/.test(head) && /^\d/.test(tail ?? '');
+  return (
+    !!tail && !mayBeUnitCount && /^\d+[.,]\d*$|^\d{1,3}$/.test(head + tail)
+  );
+}

@@ -1,0 +1,82 @@
+import { Parser } from 'htmlparser2';
+import { checkLimit } from '../limits';
+
+export interface Element {
+  tag: string;
+  attributes: Record<string, string>;
+  children: (Element | string)[];
+  parent: Element | undefined;
+  depth: number;
+  /** The range of the page's pieces that it holds, once laid out. */
+  start: number;
+  end: number;
+}
+
+/** Every element in document order, led by a root of our own. */
+export function parseMarkup(
+  text: string,
+  xmlMode: boolean,
+): [Element, ...Element[]] {
+  let open = elementOf('', {}, undefined);
+  const elements: [Element, ...Element[]] = [open];
+  // A download that was cut short may end in the middle of a price.
+  const whole = text.slice(0, text.lastIndexOf('>') + 1) || text;
+  new Parser(
+    {
+      onopentag(tag, attributes) {
+        const element = elementOf(tag, attributes, open);
+        checkLimit('nesting', element.depth);
+        checkLimit('elements', elements.push(element));
+        open.children.push(element);
+        open = element;
+      },
+      onclosetag() {
+        open = open.parent ?? open;
+      },
+      ontext(part) {
+        const { children } = open;
+        const last = children.at(-1);
+        if (typeof last === 'string') {
+          children[children.length - 1] = last + part;
+        } else {
+          children.push(part);
+        }
+      },
+    },
+    { xmlMode },
+  ).end(whole);
+  return elements;
+}
+
+function elementOf(
+  tag: string,
+  attributes: Record<string, string>,
+  parent: Element | undefined,
+): Element {
+  const depth = parent ? parent.depth + 1 : 0;
+  return { tag, attributes, children: [], parent, depth, start: 0, end: 0 };
+}
+
+export function childElements(element: Element): Element[] {
+  return element.children.filter(child => typeof child !== 'string');
+}
+
+export function ownText(element: Element): string {
+  return element.children.filter(child => typeof child === 'string').join(' ');
+}
+
+/** The element itself or its nearest ancestor that passes the test. */
+export function closest(
+  element: Element | undefined,
+  test: (element: Element) => boolean,
+): Element | undefined {
+  let found = element;
+  while (found && !test(found)) {
+    found = found.parent;
+  }
+  return found;
+}
+
+export function holds(element: Element, at: number): boolean {
+  return element.start <= at && at < element.end;
+}

@@ -1,0 +1,50 @@
+// Flags and picture headings, read from their descriptions and file names.
+import { foldText } from '@rates/contract';
+import { currencyOfCountry } from '../language/currencyNames';
+import { labelOf, labelOfName, onlySide, type Label } from '../language/labels';
+import { agreedSubject, CERTAINTY } from '../language/subject';
+import type { Element } from './markup';
+
+const FLAG_CLASS =
+  /(?:^|\s)(?:fi|[\w-]*(?:flag|currency)(?:-icon)?)[-_ ]+([a-z]{2,3})(?=\s|$)/gi;
+
+export function labelOfPicture({
+  tag,
+  attributes,
+}: Element): Label | undefined {
+  const { alt, title, src, class: classes = '' } = attributes;
+  if (tag !== 'img' && !/flag|fi-/i.test(classes)) {
+    return undefined;
+  }
+  const address = attributes['data-src'] ?? src ?? '';
+  const file = address.split(/[?#]/)[0]?.split('/').at(-1)?.split('.')[0] ?? '';
+  const names = [
+    file.slice(0, 60),
+    ...[...classes.slice(0, 200).matchAll(FLAG_CLASS)].map(
+      match => match[1] ?? '',
+    ),
+  ].map(name => name.replace(/flags?|icon/gi, ' '));
+  const labels = [
+    labelOf(foldText(alt || title || '').replace(/flag|علم/, '')),
+    ...names.map(labelOfName),
+  ].filter(label => label.unknown === 0);
+
+  const heading = labels.find(onlySide);
+  if (heading) {
+    return heading;
+  }
+  // Pictures are copied from row to row, so words beside them count for more.
+  const subject = agreedSubject(
+    [
+      ...labels.map(label => label.subject),
+      ...names.map(name =>
+        currencyOfCountry(foldText(name.replace(/[-_]/g, ' '))),
+      ),
+    ].flatMap(named =>
+      named && named.code !== 'EGP'
+        ? [{ ...named, certainty: Math.min(named.certainty, CERTAINTY.place) }]
+        : [],
+    ),
+  );
+  return subject && { subject, sides: [], kinds: [], unknown: 0 };
+}

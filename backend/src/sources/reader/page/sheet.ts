@@ -1,0 +1,20 @@
+import type { Figure } from '../figures';
+import type { Kind } from '../language/labels';
+import type { Piece } from './layout';
+
+export interface PlacedFigure extends Figure {
+  /** The piece that holds its number. */
+  at: number;
+}
+
+/** A page's pieces, and what the ways of reading it have made of them so far. */
+export interface Sheet {
+  pieces: Piece[];
+  figures: PlacedFigure[];
+  /** Values that a table has accounted for. */
+  settled: Set<number>;
+  /** Labels that head a row or column, and so are no caption. */
+  headings: Set<number>;
+  /** The kind of the column that an unsettled value stands in. */
+  columnKinds: Map<number, Kind>;
+}

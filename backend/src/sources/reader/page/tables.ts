@@ -1,0 +1,249 @@
+// Reads a table's cells by the headings above them and beside them. A row that
+// does not line up with its headings is left to be read in sequence.
+import { SIDES, type Side } from '@rates/contract';
+import { kindOf, type Kind, type Label } from '../language/labels';
+import {
+  isUnitCount,
+  priceAmong,
+  UNREADABLE,
+  type Amount,
+} from '../language/numbers';
+import { agreedSubject, type Subject } from '../language/subject';
+import { gridsOf, type GridCell } from './grid';
+import type { Element } from './markup';
+import type { PlacedFigure, Sheet } from './sheet';
+
+interface Cell extends GridCell {
+  labels: Label[];
+  numbers: Amount[];
+  subject: Subject | undefined;
+  sides: Side[];
+  kind: Kind | undefined;
+  role: Label['role'];
+  isEmpty: boolean;
+  isLink: boolean;
+}
+
+/** A cell with more pieces than this lays out the page. */
+const FULLEST_CELL = 24;
+const TALLEST_HEADER = 4;
+
+export function readTables(sheet: Sheet, elements: Element[]): void {
+  for (const grid of gridsOf(elements)) {
+    let header: Cell[][] = [];
+    let isBelowHeader = false;
+    for (const gridRow of grid) {
+      if (
+        gridRow.some(
+          ({ element }) => element.end - element.start > FULLEST_CELL,
+        )
+      ) {
+        continue;
+      }
+      const row = gridRow.map(cell => cellOf(sheet, cell));
+      if (isHeadingRow(row, isBelowHeader)) {
+        header = isBelowHeader
+          ? [row]
+          : [...header, row].slice(-TALLEST_HEADER);
+        isBelowHeader = false;
+        row.forEach(cell => addPieces(sheet.headings, cell));
+      } else if (header.length > 0 && row.length > 1) {
+        isBelowHeader ||= row.some(isValue);
+        readRow(sheet, row, header.flat());
+      }
+    }
+  }
+}
+
+function cellOf({ pieces }: Sheet, cell: GridCell): Cell {
+  const own = pieces.slice(cell.element.start, cell.element.end);
+  const tokens = own.map(piece => piece.token);
+  const labels = tokens.flatMap(t => (t.type === 'label' ? [t.label] : []));
+  return {
+    ...cell,
+    labels,
+    numbers: tokens.flatMap(t => (t.type === 'number' ? [t.amount] : [])),
+    subject: agreedSubject(labels.flatMap(label => label.subject ?? [])),
+    sides: [...new Set(labels.flatMap(label => label.sides))],
+    kind: labels.map(kindOf).find(Boolean),
+    role: labels.find(label => label.role)?.role,
+    isEmpty: tokens.every(token => token.type === 'blank'),
+    isLink: own.some(piece => piece.isLink),
+  };
+}
+
+function addPieces(set: Set<number>, { element }: Cell): void {
+  for (let at = element.start; at < element.end; at++) {
+    set.add(at);
+  }
+}
+
+function isValue({ numbers, labels }: Cell): boolean {
+  return numbers.some(number => labels.length === 0 || !isUnitCount(number));
+}
+
+function isName(cell: Cell): cell is Cell & { subject: Subject } {
+  return !!cell.subject && cell.subject.code !== 'EGP' && !isValue(cell);
+}
+
+function isHeadingRow(row: Cell[], isBelowHeader: boolean): boolean {
+  const filled = row.filter(cell => !cell.isEmpty);
+  const isTitle = filled.length === 1 && filled[0] === row[0];
+  if (isTitle || row.some(isValue)) {
+    return false;
+  }
+  const names = new Set(row.filter(isName).map(cell => cell.subject.code));
+  const headings = row.filter(
+    cell => cell.sides.length > 0 || cell.kind || cell.role,
+  );
+  return names.size > 1 || headings.length > (isBelowHeader ? 1 : 0);
+}
+
+function readRow(sheet: Sheet, row: Cell[], header: Cell[]): void {
+  const above = (cell: GridCell) =>
+    header.filter(({ from, to }) => from < cell.to && cell.from < to).reverse();
+  const figures = linesUp(row, header) ? figuresOf(row, above) : undefined;
+  if (figures && figures.length > 0 && isPaired(figures)) {
+    sheet.figures.push(...figures);
+    for (const cell of row) {
+      addPieces(sheet.settled, cell);
+      addPieces(sheet.headings, cell);
+    }
+    return;
+  }
+  // A cell with a buy and a sell of its own still takes its column's kind.
+  for (const cell of row) {
+    const kind = above(cell).find(heading => heading.kind)?.kind;
+    if (kind && cell.sides.length === 2 && widthOf(row) === widthOf(header)) {
+      for (let at = cell.element.start; at < cell.element.end; at++) {
+        sheet.columnKinds.set(at, kind);
+      }
+    }
+  }
+}
+
+function widthOf(cells: Cell[]): number {
+  return Math.max(0, ...cells.map(cell => cell.to));
+}
+
+function linesUp(row: Cell[], header: Cell[]): boolean {
+  const priceHeadings = header.filter(cell => cell.sides.length > 0);
+  return (
+    widthOf(row.filter(isValue)) <= widthOf(header) &&
+    widthOf(priceHeadings) <= widthOf(row) &&
+    // "Buy" over a currency's name shows that the headings have slipped.
+    !row.some(
+      cell =>
+        isName(cell) &&
+        priceHeadings.some(
+          ({ from, to }) => from <= cell.from && cell.from < to,
+        ),
+    )
+  );
+}
+
+/** Undefined where the headings leave a number's meaning in doubt. */
+function figuresOf(
+  row: Cell[],
+  above: (cell: Cell) => Cell[],
+): PlacedFigure[] | undefined {
+  const beside = row.filter(
+    cell =>
+      !isValue(cell) &&
+      !cell.isLink &&
+      !above(cell).some(heading => heading.sides.length > 0),
+  );
+  const rowSides = beside.flatMap(cell => cell.sides);
+  const unitCell = row.find(cell => above(cell).some(h => h.role === 'unit'));
+  const figures: PlacedFigure[] = [];
+
+  for (const cell of row) {
+    const headings = above(cell);
+    const columnSides = headings.find(h => h.sides.length > 0)?.sides;
+    const columnName = headings.find(isName)?.subject;
+    const columnKind = headings.find(h => h.kind)?.kind;
+    const isPrice = columnSides
+      ? !headings[0]?.role
+      : (columnName ?? columnKind) && (isValue(cell) || cell.isEmpty);
+    if (!isPrice) {
+      continue;
+    }
+    const [side, ...otherSides] = new Set([
+      ...(columnSides ?? rowSides),
+      ...cell.sides,
+    ]);
+    const subject = agreedSubject(
+      [rowSubject(row, cell), columnName].flatMap(name => name ?? []),
+    );
+    if (!side || otherSides.length > 0 || !subject) {
+      return undefined;
+    }
+    figures.push({
+      subject: { ...subject, per: unitCell?.numbers[0]?.value ?? subject.per },
+      side,
+      kind: columnKind ?? beside.find(label => label.kind)?.kind,
+      amount: amountIn(cell),
+      at: cell.element.start,
+    });
+  }
+  return figures;
+}
+
+function amountIn({ numbers, isEmpty, labels }: Cell): Amount {
+  const hasOnlyLabel = labels.some(label => label.sides.length > 0);
+  return numbers.length > 0 || isEmpty || hasOnlyLabel
+    ? priceAmong(numbers)
+    : UNREADABLE;
+}
+
+/** The names before a cell, or after it in a row that leads with its prices. */
+function rowSubject(row: Cell[], cell: Cell): Subject | undefined {
+  const named = (cells: Cell[]) =>
+    agreedSubject(cells.flatMap(c => (isValue(c) ? [] : (c.subject ?? []))));
+  const runs: { names: Cell[]; from: number }[] = [];
+  row.forEach((each, at) => {
+    const run = runs.at(-1);
+    if (!isName(each)) {
+      return;
+    }
+    const last = run?.names.at(-1);
+    if (run && last && !row.slice(row.indexOf(last), at).some(isValue)) {
+      run.names.push(each);
+    } else {
+      runs.push({ names: [each], from: each.from });
+    }
+  });
+  const whole = named(row);
+  if (runs.length < 2 || whole?.code !== 'other') {
+    return whole;
+  }
+  // Several currencies stand side by side.
+  const namesFollow = !row.some(
+    c => isValue(c) && c.from > (runs.at(-1)?.from ?? 0),
+  );
+  const run = namesFollow
+    ? runs.find(({ from }) => from > cell.from)
+    : runs.findLast(({ from }) => from < cell.from);
+  return run && named(run.names);
+}
+
+/**
+ * Whether each kind has as many buys as sells, which spans that are missing or
+ * wrong upset. One sell column may serve both "Cash buy" and "Transfer buy".
+ */
+function isPaired(figures: PlacedFigure[]): boolean {
+  const count = (side: Side, kind: Kind | undefined) =>
+    figures.filter(figure => figure.side === side && figure.kind === kind)
+      .length;
+  const isOneSided = SIDES.some(side =>
+    figures.every(figure => figure.side === side),
+  );
+  const isSideShared = SIDES.some(side =>
+    figures.every(figure => (figure.side === side) === !figure.kind),
+  );
+  return (
+    isOneSided ||
+    (isSideShared && figures.length === 3) ||
+    figures.every(({ kind }) => count('buy', kind) === count('sell', kind))
+  );
+}
