@@ -1,12 +1,17 @@
 import { createHash } from 'node:crypto';
-import { BANK_IDS, DAY, MINUTE, SECOND, type BankId } from '@rates/contract';
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import {
+  BANK_IDS,
+  DAY,
+  isBankId,
+  MINUTE,
+  SECOND,
+  type BankId,
+} from '@rates/contract';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { Refusal } from '../core/errors';
-import type { Db } from '../db/engine';
 import { readLogo, type Logo } from '../db/logoQueries';
-import { oneOf } from './support/params';
+import type { Router } from './support/context';
 
 const KEPT_IN_MEMORY_FOR = 10 * MINUTE;
 const KEPT_BY_CLIENTS_FOR = 7 * DAY;
@@ -15,9 +20,7 @@ function etagOf({ bytes }: Logo): string {
   return `"${createHash('sha1').update(bytes).digest('base64url')}"`;
 }
 
-export const logoRoutes: FastifyPluginAsyncZod<{
-  database: { db: Db };
-}> = async (app, { database }) => {
+export const logoRoutes: Router = async (app, { database }) => {
   const logos = new LRUCache<BankId, Logo & { etag: string }>({
     max: BANK_IDS.length,
     ttl: KEPT_IN_MEMORY_FOR,
@@ -32,13 +35,14 @@ export const logoRoutes: FastifyPluginAsyncZod<{
     {
       schema: {
         summary: "A bank's site icon, or 404 until one has been fetched",
-        params: z.object({ bankId: oneOf(BANK_IDS) }),
+        params: z.object({ bankId: z.string() }),
       },
     },
     async ({ params, headers }, reply) => {
-      const logo = await logos.fetch(params.bankId);
+      const logo =
+        isBankId(params.bankId) && (await logos.fetch(params.bankId));
       if (!logo) {
-        throw new Refusal(404, 'not_found', 'This bank has no logo yet.');
+        throw new Refusal(404, 'not_found', 'No bank has a logo by that id.');
       }
       reply.headers({
         etag: logo.etag,

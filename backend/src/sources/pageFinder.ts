@@ -97,7 +97,7 @@ export class PageFinder {
     const { href } = page.address;
     return (
       href === this.pages.source.site.home.href ||
-      // An old address often redirects to the home page.
+      // An old address may redirect to a home page of any name.
       href !== page.landedAt.href ||
       (href !== this.known?.href && sizeOf(page) < FULL_PAGE)
     );

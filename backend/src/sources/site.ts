@@ -66,3 +66,17 @@ export function follow(href: string, base: URL, fence: Fence): URL | null {
   const link = URL.parse(href, base.href);
   return link && fence(link);
 }
+
+/** A page's address as if its site were at the top of a host. */
+export function pathOf(page: URL, site: Site): string {
+  return page.href.slice(site.rootOf(page).href.length - 1);
+}
+
+const FRONT_PAGE =
+  /^(\/(ar|en)(-\w+)?|\/(egypt|pages|home|index|default)(\.\w+)?)*\/?(\?.*)?$/i;
+
+/** Sites send a dead address to their home page, where a ticker may be read. */
+export function wasSentHome(asked: URL, landedAt: URL, site: Site): boolean {
+  const isFront = (page: URL) => FRONT_PAGE.test(pathOf(page, site));
+  return isFront(landedAt) && !isFront(asked);
+}

@@ -8,6 +8,7 @@ import { conditionsFor, TRUST_VALIDATORS_FOR } from './conditions';
 import type { Download, Downloader } from './downloader';
 import { attempt, isDeadEnd } from './failures';
 import type { ReaderPool } from './readerPool';
+import { wasSentHome } from './site';
 import { SourceError } from './sourceError';
 import type { Source } from './sourcesFile';
 import type { PageReading, Reading, ReadHints, SourceId } from './types';
@@ -86,6 +87,10 @@ export class SourcePages {
       headers: isTrusted ? kept.conditions : {},
       timeoutMs,
     });
+    if (wasSentHome(address, download.url, this.source.site)) {
+      const cause = `${address} redirects to the home page`;
+      throw new SourceError('unreadable', cause);
+    }
     if (download.status === 304 && isTrusted) {
       if (download.url.href !== kept.landedAt.href) {
         return this.fetch(address, hints, timeoutMs);

@@ -28,9 +28,11 @@ type Correction = z.infer<typeof correction>;
 type Corrections = Partial<Record<SourceId, Correction>>;
 
 function corrected(id: SourceId, { home, url }: Correction = {}): SourceEntry {
+  const entry = CATALOGUE[id];
+  const staysOnHost = home?.startsWith(new URL('/', entry.home).href);
   return {
-    ...CATALOGUE[id],
-    ...(home && { home }),
+    ...entry,
+    ...(home && { home, section: staysOnHost ? entry.section : undefined }),
     ...(url && { rates: url, pinned: true }),
   };
 }

@@ -37,8 +37,8 @@ function relayed(headers: Iterable<[string, string]>): Record<string, string> {
 export class Relay {
   started = 0;
   pending = 0;
-  /** The site's first refusal or outage, which may explain an empty page. */
-  trouble: SourceError | null = null;
+  /** The site's refusals and outages, which may explain what the page shows. */
+  readonly troubles: SourceError[] = [];
   /** Other sites that the page asked for scripts or data. */
   readonly barredHosts = new Set<string>();
   private readonly inTurn = pLimit(AT_ONCE);
@@ -85,7 +85,7 @@ export class Relay {
       });
     } catch (error) {
       if (error instanceof SourceError && error.kind !== 'no-page') {
-        this.trouble ??= error;
+        this.troubles.push(error);
       }
       await route.abort();
     } finally {

@@ -3,9 +3,9 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { Page } from 'playwright-core';
+import { attempt, isDeadEnd, mostTelling } from '../failures';
 import type { Limits } from '../limits';
 import type { PageBytes } from '../readerWorker';
-import { attempt, isDeadEnd } from '../failures';
 import { SourceError } from '../sourceError';
 import type { Relay } from './relay';
 
@@ -36,10 +36,10 @@ async function markupOf(page: Page, maxLength: number): Promise<string | null> {
 function explained(failure: SourceError, relay: Relay): SourceError {
   const hosts = [...relay.barredHosts].slice(0, HOSTS_NAMED).join(', ');
   const barred = hosts && `, without its requests to ${hosts}`;
-  return (
-    relay.trouble ??
-    new SourceError(failure.kind, `${failure.message} (in Chromium${barred})`)
-  );
+  return mostTelling([
+    ...relay.troubles,
+    new SourceError(failure.kind, `${failure.message} (in Chromium${barred})`),
+  ]);
 }
 
 export async function settle<Result>(
@@ -74,6 +74,10 @@ export async function settle<Result>(
     last = { markup, outcome };
     if (!(outcome instanceof SourceError)) {
       if (steady >= STEADY_LOOKS && idle >= IDLE_LOOKS) {
+        // A page whose data never came may be showing its built-in figures.
+        if (relay.troubles.some(({ kind }) => kind === 'unreachable')) {
+          throw mostTelling(relay.troubles);
+        }
         return outcome;
       }
     } else if (

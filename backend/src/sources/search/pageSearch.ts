@@ -1,6 +1,7 @@
 // Finds a bank's rates page from its home page, on a small budget.
 import type { DrawnPage } from '../browser/settle';
 import { attempt, isDeadEnd, isRefusal, mostTelling } from '../failures';
+import { wasSentHome } from '../site';
 import { SourceError } from '../sourceError';
 import { isPriced, type RatesPage, type SourcePages } from '../sourcePages';
 import type { PageReading, ReadHints } from '../types';
@@ -83,7 +84,7 @@ export class PageSearch {
       if (this.budget === 0 || size >= Math.max(FULL_PAGE, sizeOf(this.home))) {
         return;
       }
-      if (!this.seen.has(link.href)) {
+      if (this.isNew(link)) {
         this.seen.add(link.href);
         this.budget--;
         const failure = await attempt(this.tryLink(link));
@@ -99,8 +100,8 @@ export class PageSearch {
   private async tryLink(link: URL): Promise<void> {
     const { pages, hints } = this;
     const page = await this.visit.open(link);
-    // A dead link often redirects to the home page, ticker and all.
-    if (page.url.href !== link.href && this.seen.has(page.url.href)) {
+    const isRepeat = page.url.href !== link.href && !this.isNew(page.url);
+    if (isRepeat || wasSentHome(link, page.url, pages.source.site)) {
       return;
     }
     let reading = await attempt(pages.read(page, hints));

@@ -12,8 +12,11 @@ const LIKELY =
 const POSSIBLE =
   /\b(rates|currency|currencies|fx|forex)\b|الاسعار|العملات|(?:^| )الصرف/;
 // Such pages may hold a sound table of other prices than today's at the counter.
-const MISLEADING =
-  /\b(archives?|histor\w*|news|press|blog|articles?|cards?|customs|forwards?|interest|deposits?|loans?|certificates?|accounts?|20\d\d)\b|ارشيف|تاريخي|سابقه|اخبار|بطاق|جمرك|جمارك|اجله|فايده|فوايد|عايد|عوايد|ودايع|قروض|شهادات|حساب/;
+const OTHER_PRICES =
+  /\b(archives?|histor\w*|news|press|blog|articles?|cards?|customs|forwards?|20\d\d)\b|ارشيف|تاريخي|سابقه|اخبار|بطاق|جمرك|جمارك|اجله/;
+// "Rates" and "currencies" alone are as often about these.
+const PRODUCTS =
+  /\b(interest|deposits?|loans?|certificates?|accounts?)\b|فايده|فوايد|عايد|عوايد|ودايع|قروض|شهادات|حساب/;
 const DOCUMENT = /\.(pdf|docx?|xlsx?|zip|png|jpe?g|gif|svg|webp)$/i;
 // Longer than this, it is a headline or an advertisement.
 const LONGEST_LABEL = 80;
@@ -26,15 +29,19 @@ function wordsIn(address: string): string {
   return foldText(
     unescape(address)
       .replace(/([a-z])([A-Z])/g, '$1 $2')
-      .replace(/[-_/.+#?=&]/g, ' '),
+      .replace(/[-_/.+#]/g, ' '),
   );
 }
 
 function scoreOf(link: PageLink, url: URL): number {
   const label = foldText(link.label);
-  const path = wordsIn(url.pathname + url.search + url.hash);
-  const isMisleading = MISLEADING.test(label) || MISLEADING.test(path);
-  if (isMisleading || DOCUMENT.test(url.pathname)) {
+  const path = wordsIn(url.pathname + url.hash);
+  const words = `${label} / ${path}`;
+  if (
+    DOCUMENT.test(url.pathname) ||
+    OTHER_PRICES.test(words) ||
+    (PRODUCTS.test(words) && !PLAIN.test(words))
+  ) {
     return 0;
   }
   const said = label.length > LONGEST_LABEL ? 0 : strengthOf(label);

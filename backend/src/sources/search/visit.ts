@@ -4,7 +4,7 @@ import type { Download, Downloader } from '../downloader';
 import { attempt } from '../failures';
 import type { Outline } from '../outline';
 import type { ReaderPool } from '../readerPool';
-import { follow, type Fence, type Site } from '../site';
+import { follow, pathOf, type Fence, type Site } from '../site';
 import { SourceError } from '../sourceError';
 
 export interface OutlinedPage extends Download {
@@ -44,10 +44,11 @@ export class Visit {
     const root = this.site.rootOf(url);
     const rules = this.rules.get(root.href) ?? (await this.rulesAt(root));
     this.rules.set(root.href, rules);
-    const forbids = (link: URL) => {
-      const path = link.href.slice(this.site.rootOf(link).href.length);
-      return rules.isDisallowed(`${root.origin}/${path}`, downloader.userAgent);
-    };
+    const forbids = (link: URL) =>
+      rules.isDisallowed(
+        root.origin + pathOf(link, this.site),
+        downloader.userAgent,
+      );
     if (forbids(url)) {
       throw new SourceError('no-page', `robots.txt forbids ${url}`);
     }
