@@ -1,7 +1,6 @@
 // Sites that do not simply hand over their rates.
 import type { Prices } from '../market/bankRates';
 import { ratesPicture } from './pictures';
-import { arabicSpanningTable } from './inventedLayouts';
 import {
   bankPage,
   htmlPage,
@@ -42,26 +41,27 @@ export const drawnByScript: Layout = ({ id, path, rows }) => {
 
 const LINKED_PATH = '/ar/services/fx';
 
-export const behindHomePage: Layout = visit => {
-  const { id, path } = visit;
-  if (path === LINKED_PATH) {
-    return arabicSpanningTable(visit);
-  }
-  const link = (to: string, text: string) =>
-    `<a href="${sitePath(id, to)}">${text}</a>`;
-  return path === '/'
-    ? bankPage(
-        id,
-        'ar',
-        `<nav>
+/** A site whose rates are one link away from its home page. */
+export function behindHomePage(ratesPage: Layout): Layout {
+  return visit => {
+    const { id, path } = visit;
+    if (path !== '/') {
+      return path.startsWith(LINKED_PATH) ? ratesPage(visit) : NOT_FOUND;
+    }
+    const link = (to: string, text: string) =>
+      `<a href="${sitePath(id, to)}">${text}</a>`;
+    return bankPage(
+      id,
+      'ar',
+      `<nav>
 ${link('/ar/accounts', 'الحسابات')}
 ${link('/ar/interest', 'أسعار العائد')}
 ${link(LINKED_PATH, 'أسعار صرف العملات')}
 ${link('/ar/branches', 'الفروع')}
 </nav>`,
-      )
-    : NOT_FOUND;
-};
+    );
+  };
+}
 
 export const firewall: Layout = () => ({
   ...htmlPage(
@@ -72,7 +72,7 @@ export const firewall: Layout = () => ({
   status: 403,
 });
 
-const PICTURE_PATH = '/media/rates.png';
+const PICTURE_PATH = `${LINKED_PATH}/today.png`;
 
 export const onlyAPicture: Layout = ({ id, path }) =>
   path === PICTURE_PATH

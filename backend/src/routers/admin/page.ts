@@ -22,7 +22,8 @@ h1 { font-size: 22px; margin: 0 } h2 { font-size: 16px; margin: 24px 0 8px }
 p, th, small { color: #8f9ea3 } a { color: #d6a832 }
 section { overflow-x: auto; background: #14161b; border: 1px solid #2a2d33; border-radius: 8px }
 table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums }
-th, td { padding: 6px 12px; text-align: start; white-space: nowrap }
+th, td { padding: 4px 12px; line-height: 1.3; text-align: start; white-space: nowrap }
+td small { display: block }
 td { border-top: 1px solid #2a2d33 } tr:target { background: #d6a83229 }
 bdi { display: block; min-width: 16em; white-space: normal; overflow-wrap: anywhere }
 button { padding: 4px 12px; font: inherit; color: #d6a832; background: #191b22; border: 1px solid #2a2d33; border-radius: 6px; cursor: pointer }
@@ -38,8 +39,12 @@ const CAIRO_TIME = new Intl.DateTimeFormat('sv', {
   timeStyle: 'medium',
 });
 
-function time(at: number | null): string {
-  return at === null ? 'never' : CAIRO_TIME.format(at);
+function time(at: number | null): Content {
+  if (at === null) {
+    return 'never';
+  }
+  const [day = '', hour = ''] = CAIRO_TIME.format(at).split(' ');
+  return html`${hour} <small>${day}</small>`;
 }
 
 function state(name: string): Markup {
@@ -99,6 +104,9 @@ function heldTable(held: HeldReading[]): Markup {
 }
 
 function sourceTable(sources: SourceStatus[], canPoll: boolean): Markup {
+  const troubleFirst = sources.toSorted(
+    (a, b) => Number(a.state === 'working') - Number(b.state === 'working'),
+  );
   return table(
     [
       'Source',
@@ -110,10 +118,10 @@ function sourceTable(sources: SourceStatus[], canPoll: boolean): Markup {
       'Last change',
       'Poll now',
     ],
-    sources.map(source =>
+    troubleFirst.map(source =>
       row(
         [
-          html`${source.name} <small>${source.id}</small>`,
+          html`${source.id} <small>${source.name}</small>`,
           state(source.state),
           prose(source.cause),
           source.quotes,
