@@ -1,6 +1,4 @@
 // The demo as its users start it: a process of its own.
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import {
   CURRENCY_CODES,
@@ -9,33 +7,18 @@ import {
   HOUR,
   SIDES,
 } from '@rates/contract';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { temporaryFolder } from '../../backend/test/support/testBackend';
 import { control } from './control';
-
-const READY = /^App: (\S+)\nStand-in: (\S+)$/m;
+import { startScript } from './npmScript';
 
 async function startDemo(flags, env = {}) {
-  // `--ignore-scripts` leaves out the builds, which `npm test` has made.
-  const command = ['run', '-s', '--ignore-scripts', 'demo', '--', ...flags];
-  const demo = spawn('npm', command, {
-    env: {
-      ...process.env,
-      ...{ PORT: '0', STAND_IN_PORT: '0', CHROMIUM_PATH: 'off', DATA_DIR: '' },
-      ...env,
-    },
-    stdio: ['ignore', 'pipe', 'inherit'],
+  const { app, standIn, stop } = await startScript('demo', flags, {
+    PORT: '0',
+    CHROMIUM_PATH: 'off',
+    DATA_DIR: '',
+    ...env,
   });
-  const closed = once(demo, 'close');
-  const stop = async () => {
-    demo.kill('SIGTERM');
-    return (await closed)[0];
-  };
-  onTestFinished(stop);
-  let output = '';
-  demo.stdout.on('data', text => (output += text));
-  await expect.poll(() => output, { timeout: 50_000 }).toMatch(READY);
-  const [, app, standIn] = READY.exec(output);
   const get = async path => (await fetch(app + path)).json();
 
   /** Every price with its arrow and time of change. */

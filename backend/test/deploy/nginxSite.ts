@@ -24,7 +24,7 @@ export async function prepareSite(backendUrl) {
     .replace('127.0.0.1:8000', new URL(backendUrl).host)
     .replace('listen 80', `listen 127.0.0.1:${plainPort}`)
     .replace('listen 443', `listen 127.0.0.1:${tlsPort}`)
-    .replaceAll(/\/etc\/rates\/tls|\/var\/lib\/nginx/g, folder);
+    .replaceAll(/\/etc\/ssl\/rates|\/var\/lib\/nginx/g, folder);
   expect(site).not.toMatch(/^\s*listen (?!127\.0\.0\.1:)/m);
   const scratch = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi']
     .map(name => `${name}_temp_path ${name};`)

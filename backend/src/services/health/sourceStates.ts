@@ -46,20 +46,30 @@ function lastChangeOf(book: Book): number | null {
   return times.length > 0 ? Math.max(...times) : null;
 }
 
+/** When each source that can be read last changed a price. */
+type LastChanges = { id: SourceId; at: number }[];
+
+function lastChanges(market: Market): LastChanges {
+  return SOURCE_IDS.flatMap(id => {
+    const book = market.get(id);
+    const at = book && !book.failure ? lastChangeOf(book) : null;
+    return at === null ? [] : { id, at };
+  });
+}
+
 /** Measured against its peers, so a holiday for all of them freezes none. */
-function isFrozen(book: Book, market: Market): boolean {
-  const peers = SOURCE_IDS.filter(
-    id => id !== book.id && isGoldSourceId(id) === isGoldSourceId(book.id),
-  ).flatMap(id => market.get(id) ?? []);
-  const usual = median(
-    peers.flatMap(peer => (peer.failure ? [] : (lastChangeOf(peer) ?? []))),
+function isFrozen(book: Book, changes: LastChanges): boolean {
+  const isGold = isGoldSourceId(book.id);
+  const peers = changes.filter(
+    ({ id }) => id !== book.id && isGoldSourceId(id) === isGold,
   );
+  const usual = median(peers.map(peer => peer.at));
   const allowed =
     book.id === CENTRAL_BANK_ID ? CENTRAL_BANK_FROZEN_AFTER : FROZEN_AFTER;
   return usual - (lastChangeOf(book) ?? usual) > allowed;
 }
 
-function diagnose(book: Book, market: Market): Diagnosis {
+function diagnose(book: Book, changes: LastChanges): Diagnosis {
   if (book.attemptedAt === null) {
     return { state: 'not-polled', cause: 'It has not been polled yet.' };
   }
@@ -77,7 +87,7 @@ function diagnose(book: Book, market: Market): Diagnosis {
         'Its page came, but every price on it was refused, or it is dated over 14 days back.',
     };
   }
-  return isFrozen(book, market)
+  return isFrozen(book, changes)
     ? { state: 'frozen', cause: 'Its prices stand while the others move.' }
     : { state: 'working', cause: '' };
 }
@@ -86,10 +96,11 @@ export function sourceStatuses(
   market: Market,
   switchedOn: readonly SourceId[],
 ): SourceStatus[] {
+  const changes = lastChanges(market);
   return SOURCE_IDS.map(id => {
     const book = market.get(id) ?? emptyBook(id);
     const diagnosis: Diagnosis = switchedOn.includes(id)
-      ? diagnose(book, market)
+      ? diagnose(book, changes)
       : { state: 'off', cause: 'It is switched off in SOURCES_FILE.' };
     return {
       id,
