@@ -9,6 +9,8 @@ import { clockText, dayText } from '../../utils/timeText';
 import AppText from '../common/AppText';
 import { LINE_COLORS } from './chartLook';
 
+const KEEPS_LINE_HEIGHT = '\u00A0';
+
 interface Props {
   point?: TimedPrices;
   now: number;
@@ -41,7 +43,7 @@ export default function ChartTooltip({ point, now }: Props) {
             />
             <AppText variant="caption">{t(`prices.side.${side}`)}</AppText>
             <AppText variant="price">
-              {point ? priceText(point[side]) : '—'}
+              {point ? priceText(point[side]) : KEEPS_LINE_HEIGHT}
             </AppText>
           </View>
         ))}

@@ -6,10 +6,10 @@ import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { stepsOf, type Plot } from '../../chart/plot';
 import { LINE_COLORS } from './chartLook';
 
-// gifted-charts draws this far below the top of its view.
+// Keeps the highest line unclipped. gifted-charts draws one pixel higher than told.
 const HEADROOM = 9;
 
-// It also mounts three label views for each vertex of its first line.
+// The library mounts three label views for each vertex of its first line.
 const EMPTY_FIRST_LINE = { data: [{ value: 0, spacing: 0 }], thickness: 0 };
 
 const LEFT_TO_RIGHT = Platform.select<object>({
@@ -41,12 +41,12 @@ function StepLines({ plot }: Props) {
           maxValue={plot.height}
           thickness={1.5}
           spacing={0}
-          initialSpacing={0}
+          initialSpacing={plot.marks[0]?.x}
           endSpacing={0}
           xAxisThickness={0}
           yAxisThickness={0}
           yAxisLabelWidth={0}
-          yAxisExtraHeight={0}
+          yAxisExtraHeight={HEADROOM + 1}
           animationDuration={0}
           hideAxesAndRules
           hideDataPoints
