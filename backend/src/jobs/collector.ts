@@ -21,6 +21,8 @@ export class Collector {
   private readonly underWay = new Map<SourceId, Promise<unknown>>();
   private readonly timers = new Map<SourceId, NodeJS.Timeout>();
   private readonly failuresInARow = new Map<SourceId, number>();
+  /** Resolves once every source has been polled since the latest `start`. */
+  firstRound: Promise<void> = Promise.resolve();
   private isScheduled = false;
   private isClosed = false;
 
@@ -32,7 +34,7 @@ export class Collector {
 
   start(): void {
     this.isScheduled = true;
-    void this.firstRound();
+    this.firstRound = this.pollEverySource();
   }
 
   stop(): void {
@@ -59,7 +61,7 @@ export class Collector {
     }
   }
 
-  private async firstRound(): Promise<void> {
+  private async pollEverySource(): Promise<void> {
     // What could not be saved is logged where it happens.
     await this.collectNow().catch(() => {});
     const noneAnswered = this.sourceIds.every(id =>
