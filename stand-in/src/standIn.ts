@@ -10,7 +10,7 @@ export interface StandInOptions extends ScenarioOptions {
   collect?: () => Promise<void>;
 }
 
-export interface StandIn {
+interface StandIn {
   /** The value for `SOURCES_BASE_URL`. */
   url: string;
   /** Also the clock that `POST /control/clock` moves. */

@@ -6,7 +6,7 @@ import type { OperatorReport } from '../../services/health/operatorReport';
 import type { SourceStatus } from '../../services/health/sourceStates';
 import { html, Markup, type Content } from './html';
 
-export interface PageOptions {
+interface PageOptions {
   /** False in an API process, which polls nothing. */
   canPoll: boolean;
   /** Why the last button did nothing. */
