@@ -12,4 +12,6 @@ export interface InstallationRow {
 
 export interface AlertTables {
   installations: InstallationRow;
+  /** Changes to journals that may not have reached their rows yet. */
+  alert_receipts: { serial: number; body: string };
 }

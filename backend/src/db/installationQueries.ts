@@ -41,13 +41,13 @@ export async function loadInstallations(
   return new Map(rows.map(row => [row.key, installationOf(row)]));
 }
 
-/** Locks the row while `edit` runs. False if there is no such installation. */
+/** Locks the row while `edit` runs. Undefined if there is no such row. */
 export async function editInstallation(
   transaction: Db,
   key: string,
   now: number,
   edit: (state: AlertState) => AlertState,
-): Promise<boolean> {
+): Promise<Installation | undefined> {
   const update = transaction
     .updateTable('installations')
     .where('key', '=', key);
@@ -55,33 +55,37 @@ export async function editInstallation(
     .set(eb => ({ revision: eb('revision', '+', 1), seen_at: now }))
     .returningAll()
     .executeTakeFirst();
-  if (row) {
-    await update.set(stateColumns(edit(installationOf(row)))).execute();
+  if (!row) {
+    return undefined;
   }
-  return row !== undefined;
+  const installation = installationOf(row);
+  const state = edit(installation);
+  await update.set(stateColumns(state)).execute();
+  return { ...installation, ...state };
 }
 
 /**
- * Writes each journal whose row is still at the revision that was read, in one
- * statement, and returns the keys of those.
+ * In one statement, writes each journal whose row has yet to reach its
+ * revision, and returns the keys of those.
  */
 export async function storeJournals(
   db: Db,
   installations: readonly Installation[],
-  now: number,
 ): Promise<Set<string>> {
   if (installations.length === 0) {
     return new Set();
   }
-  const values = installations.map(
-    ({ key, revision, journal }) =>
-      sql`(${key}, ${sql.lit(revision)}, ${JSON.stringify(journal)})`,
-  );
+  // Two processes that lock rows in one order do not deadlock.
+  const values = installations
+    .toSorted((a, b) => (a.key < b.key ? -1 : 1))
+    .map(
+      ({ key, revision, seenAt, journal }) =>
+        sql`(${key}, ${sql.lit(revision)}, ${sql.lit(seenAt)}, ${JSON.stringify(journal)})`,
+    );
   const { rows } = await sql<{ key: string }>`
-    with given (id, read_revision, body) as (values ${sql.join(values)})
-    update installations
-    set journal = body, revision = revision + 1, seen_at = ${now}
-    from given where key = id and revision = read_revision
+    with given (id, next, seen, body) as (values ${sql.join(values)})
+    update installations set revision = next, seen_at = seen, journal = body
+    from given where key = id and revision < next
     returning key`.execute(db);
   return new Set(rows.map(row => row.key));
 }

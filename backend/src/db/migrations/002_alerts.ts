@@ -9,6 +9,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('journal', 'text', column => column.notNull())
     .addColumn('seen_at', 'bigint', column => column.notNull())
     .execute();
+  await db.schema
+    .createTable('alert_receipts')
+    .addColumn('serial', 'bigint', column => column.primaryKey().notNull())
+    .addColumn('body', 'text', column => column.notNull())
+    .execute();
   // Finds where a series last began afresh without reading a year of it.
   await db.schema
     .createIndex('history_starts')

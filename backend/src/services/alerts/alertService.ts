@@ -9,7 +9,6 @@ import type { Database } from '../../db/engine';
 import {
   addInstallation,
   countInstallations,
-  editInstallation,
   removeInstallations,
 } from '../../db/installationQueries';
 import type { Board } from '../rates/board';
@@ -17,9 +16,12 @@ import { installationKey, newToken } from './credentials';
 import { Dispatcher } from './dispatcher';
 import { sampleTrail } from './dueAlerts';
 import { withChoices } from './following';
+import { rowStore, type InstallationStore } from './installationStore';
+import { replayReceipts } from './receipts';
+import { ReceiptStore } from './receiptStore';
 import { SocketSession, type Connection } from './socketSession';
 import { TrailCache } from './trailCache';
-import { EMPTY_JOURNAL, type AlertState, type Trails } from './types';
+import type { AlertState, Trails } from './types';
 
 // Waits go by the clock, which can jump, so their ends are looked for.
 const TICK_MS = 250;
@@ -42,8 +44,10 @@ export function unauthorized(): Refusal {
 
 export class AlertService {
   private readonly trails: TrailCache;
+  private readonly store: InstallationStore;
   private readonly dispatcher: Dispatcher;
   private readonly ticker: NodeJS.Timeout;
+  private replayed?: Promise<void>;
   private waitingPolls = 0;
 
   constructor(private readonly parts: Parts) {
@@ -52,8 +56,15 @@ export class AlertService {
     this.trails = new TrailCache(db, board, clock, moved =>
       this.dispatcher.wakeFollowers(moved),
     );
-    const currentTrails = () => this.trails.current();
-    this.dispatcher = new Dispatcher(db, currentTrails, clock, log);
+    const rows = rowStore(database);
+    this.store =
+      database.engine === 'sqlite' ? new ReceiptStore(db, rows) : rows;
+    this.dispatcher = new Dispatcher(
+      this.store,
+      () => this.prepare(),
+      clock,
+      log,
+    );
     board.on('change', () => this.dispatcher.run());
     peers.onAnnouncement('installations', key => this.dispatcher.reread(key));
     this.ticker = setInterval(() => this.deliverDue(), TICK_MS).unref();
@@ -64,15 +75,15 @@ export class AlertService {
     const { database, clock } = this.parts;
     const token = newToken();
     const key = installationKey(deviceId, token);
-    const state = { following: null, journal: EMPTY_JOURNAL };
+    const state = { following: null, journal: {} };
     await addInstallation(database.db, key, state, clock.now());
     return token;
   }
 
   /** Resolves to the time of saving, once the choices are stored. */
   saveChoices(key: string, choices: AlertChoices): Promise<number> {
-    return this.edit(key, ({ journal }, trails, now) =>
-      withChoices(journal, choices, trails, now),
+    return this.edit(key, (state, trails, now) =>
+      withChoices(state, choices, trails, now),
     );
   }
 
@@ -125,6 +136,8 @@ export class AlertService {
       alertsOn: clock.now() - KEPT_WITH_ALERTS_ON,
       alertsOff: clock.now() - KEPT_WITH_ALERTS_OFF,
     };
+    await this.prepare();
+    await this.store.flush?.();
     let removed = 0;
     for (let slice = 0; slice <= 0xff; slice++) {
       const prefix = slice.toString(16).padStart(2, '0');
@@ -139,27 +152,29 @@ export class AlertService {
     return this.dispatcher.stop();
   }
 
+  /** Precedes any use of the store, so that starting needs no write. */
+  private async prepare(): Promise<Trails> {
+    // On PostgreSQL too, whose tables may have been copied from SQLite.
+    this.replayed ??= replayReceipts(this.parts.database.db).catch(error => {
+      this.replayed = undefined;
+      throw error;
+    });
+    await this.replayed;
+    return this.trails.current();
+  }
+
   private async edit(
     key: string,
     change: (state: AlertState, trails: Trails, now: number) => AlertState,
   ): Promise<number> {
-    const { db, peers } = this.parts.database;
-    const trails = await this.trails.current();
+    const trails = await this.prepare();
     const now = this.parts.clock.now();
-    await db.transaction().execute(async transaction => {
-      const found = await editInstallation(transaction, key, now, state =>
-        change(state, trails, now),
-      );
-      if (!found) {
-        throw unauthorized();
-      }
-      await peers.announce(transaction, 'installations', key);
-    });
+    if (
+      !(await this.store.edit(key, now, state => change(state, trails, now)))
+    ) {
+      throw unauthorized();
+    }
     this.dispatcher.reread(key);
     return now;
   }
-}
-
-export function createAlertService(parts: Parts): AlertService {
-  return new AlertService(parts);
 }

@@ -5,9 +5,8 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { CurrencyCode } from '@rates/contract';
 import type { Clock } from '../../core/clock';
 import type { Log } from '../../core/log';
-import type { Db } from '../../db/engine';
-import { loadInstallations, storeJournals } from '../../db/installationQueries';
 import { followedCurrencies } from './following';
+import type { InstallationStore } from './installationStore';
 import { decide, Presence, type Listener, type Turn } from './presence';
 import type { Trails } from './types';
 
@@ -22,7 +21,7 @@ export class Dispatcher {
   private failing = false;
 
   constructor(
-    private readonly db: Db,
+    private readonly store: InstallationStore,
     private readonly currentTrails: () => Promise<Trails>,
     private readonly clock: Clock,
     private readonly log: Log,
@@ -128,6 +127,9 @@ export class Dispatcher {
         // What arrives in this turn of the event loop joins the batch.
         await yieldToRequests();
         await this.serveBatch(await this.currentTrails());
+        if (this.waiting.size === 0) {
+          await this.store.tidy?.();
+        }
       } while (this.waiting.size > 0 && !this.stopped);
     } catch (err) {
       this.failWaiting(err);
@@ -135,7 +137,7 @@ export class Dispatcher {
     this.running = undefined;
   }
 
-  private async serveBatch(trails: Trails): Promise<void> {
+  private async serveBatch(market: Trails): Promise<void> {
     const turns: Turn[] = [];
     for (const presence of this.waiting) {
       this.waiting.delete(presence);
@@ -147,17 +149,18 @@ export class Dispatcher {
     try {
       const unread = turns.filter(turn => !turn.installation);
       const keys = unread.map(turn => turn.presence.key);
-      const read = await loadInstallations(this.db, keys);
+      const read = await this.store.load(keys);
       for (const turn of unread) {
         turn.installation = read.get(turn.presence.key);
       }
       const now = this.clock.now();
-      turns.forEach(turn => decide(turn, trails, now));
-      const changed = turns.flatMap(t => (t.mustStore && t.installation) || []);
-      const stored = await storeJournals(this.db, changed, now);
-      this.failing &&= changed.length === 0;
+      const moment = { market, now, marks: new Map() };
+      turns.forEach(turn => decide(turn, moment));
+      const updates = turns.flatMap(turn => turn.update ?? []);
+      const stored = await this.store.record(updates);
+      this.failing &&= updates.length === 0;
       for (const turn of turns) {
-        if (!turn.mustStore || stored.has(turn.presence.key)) {
+        if (!turn.update || stored.has(turn.presence.key)) {
           unfinished.delete(turn);
           turn.presence.endTurn(turn, now);
           this.dropIfIdle(turn.presence);

@@ -4,6 +4,7 @@ import {
   ALERT_GAP,
   ALERT_LIFE,
   ALWAYS_FOLLOWED,
+  CURRENCY_CODES,
   DAY,
   isStale,
   toPounds,
@@ -20,14 +21,23 @@ import {
 } from './following';
 import { weighMoves, type Move } from './moves';
 import { isQuiet, nextPossibleQuietEnd } from './quietHours';
-import type {
-  AlertState,
-  Following,
-  Journal,
-  Mark,
-  Trails,
-  Trail,
+import {
+  BLANK_MARK,
+  type AlertState,
+  type Following,
+  type Journal,
+  type Mark,
+  type Trail,
+  type Trails,
 } from './types';
+
+/** One instant, for any number of installations. */
+export interface Moment {
+  market: Trails;
+  now: number;
+  /** Equal outcomes are made once, and so are stored and encoded once. */
+  marks: Map<string, Mark>;
+}
 
 export interface Due {
   /** Every alert to show now, whether new or not yet acknowledged. */
@@ -57,47 +67,39 @@ function alertOf(
   };
 }
 
-function withNewAlert(
-  journal: Journal,
+function nextMark(
+  last: Mark,
   following: Following,
   code: CurrencyCode,
-  trails: readonly Trail[],
-  now: number,
-): Journal {
-  const last = journal.marks[code];
-  if (last && now < last.handedAt + ALERT_GAP) {
-    return journal;
+  { market, now, marks }: Moment,
+): Mark {
+  if (now < last.handedAt + ALERT_GAP) {
+    return last;
   }
-  const { moves, anyCounted } = weighMoves(
-    following,
-    journal,
-    code,
-    trails,
-    now,
-  );
-  // Steps below a minimum are left to add up. A rise and its fall are settled,
-  // or the fall would become news once the rise was six hours old.
-  if (moves.length === 0 && (!anyCounted || following.minMovePercent > 0)) {
-    return journal;
-  }
-  const settledUpTo = { ...journal.settledUpTo, [code]: newestChange(trails) };
+  const trails = market.get(code) ?? [];
+  const { moves, anyCounted } = weighMoves(following, last, trails, now);
   if (moves.length === 0) {
-    return { ...journal, settledUpTo };
+    // Steps below a minimum are left to add up. A rise and its fall are
+    // settled, or the fall would become news once the rise was six hours old.
+    return anyCounted && following.minMovePercent === 0
+      ? { ...last, settledUpTo: newestChange(trails) }
+      : last;
   }
   const largest = moves.reduce((a, b) => (b.percent > a.percent ? b : a));
-  const mark: Mark = {
+  const firstAt = Math.min(...moves.map(move => move.firstAt));
+  const others = moves.length - 1;
+  const measures = needsBaseline(following);
+  const { trail, reason, from } = largest;
+  const outcome = `${code} ${trail.bankId} ${reason} ${from.buy} ${from.sell} ${others} ${firstAt} ${measures}`;
+  const mark = marks.get(outcome) ?? {
     handedAt: now,
-    firstAt: Math.min(...moves.map(move => move.firstAt)),
-    unacknowledged: alertOf(`${code}-${now}`, code, largest, moves.length - 1),
+    firstAt,
+    settledUpTo: newestChange(trails),
+    unacknowledged: alertOf(`${code}-${now}`, code, largest, others),
+    baseline: measures ? baselineOf(trails) : null,
   };
-  return {
-    ...journal,
-    settledUpTo,
-    marks: { ...journal.marks, [code]: mark },
-    baselines: needsBaseline(following)
-      ? { ...journal.baselines, [code]: baselineOf(following, trails) }
-      : journal.baselines,
-  };
+  marks.set(outcome, mark);
+  return mark;
 }
 
 function isStillTrue(alert: RateAlert, trails: readonly Trail[]): boolean {
@@ -121,10 +123,9 @@ export function sampleTrail(
 /** A test was asked for by hand, so it ignores the switch and quiet hours. */
 function testAlerts(
   { following, journal: { test } }: AlertState,
-  market: Trails,
-  now: number,
+  { market, now }: Moment,
 ): RateAlert[] {
-  if (test === null || now - test.askedAt > ALERT_GAP) {
+  if (!test || now - test.askedAt > ALERT_GAP) {
     return [];
   }
   const trail = sampleTrail(following, market, now);
@@ -132,22 +133,25 @@ function testAlerts(
   return move ? [alertOf(test.id, ALWAYS_FOLLOWED, move, 0)] : [];
 }
 
-export function dueAlerts(state: AlertState, market: Trails, now: number): Due {
+export function dueAlerts(state: AlertState, moment: Moment): Due {
+  const { market, now } = moment;
   const { following } = state;
   let { journal } = state;
-  const alerts = testAlerts(state, market, now);
+  const alerts = testAlerts(state, moment);
   if (following === null || isQuiet(following, now)) {
     return { alerts, journal };
   }
   for (const code of followedCurrencies(following)) {
-    const trails = market.get(code) ?? [];
-    journal = withNewAlert(journal, following, code, trails, now);
-    const mark = journal.marks[code];
+    const last = journal[code] ?? BLANK_MARK;
+    const mark = nextMark(last, following, code, moment);
+    if (mark !== last) {
+      journal = { ...journal, [code]: mark };
+    }
     if (
-      mark?.unacknowledged &&
+      mark.unacknowledged &&
       now - mark.handedAt < ALERT_LIFE &&
       followsBank(following, mark.unacknowledged.bankId) &&
-      isStillTrue(mark.unacknowledged, trails)
+      isStillTrue(mark.unacknowledged, market.get(code) ?? [])
     ) {
       alerts.push(mark.unacknowledged);
     }
@@ -157,29 +161,35 @@ export function dueAlerts(state: AlertState, market: Trails, now: number): Due {
 
 /** Until this time, only a change of price or of choices makes an alert due. */
 export function nextWake({ following, journal }: AlertState, now: number) {
-  const gapEnds = Object.values(journal.marks)
-    .map(mark => mark.handedAt + ALERT_GAP)
-    .filter(end => end > now);
-  const quietEnd = following ? nextPossibleQuietEnd(following, now) : Infinity;
-  return Math.min(now + DAY, quietEnd, ...gapEnds);
+  // An open socket is noted daily, so that it is not removed as unused.
+  let wake = now + DAY;
+  for (const code of following ? followedCurrencies(following) : []) {
+    const gapEnd = (journal[code]?.handedAt ?? 0) + ALERT_GAP;
+    wake = gapEnd > now ? Math.min(wake, gapEnd) : wake;
+  }
+  return following
+    ? Math.min(wake, nextPossibleQuietEnd(following, now))
+    : wake;
 }
+
+// Installations that shared a mark go on sharing it.
+const acknowledgedMarks = new WeakMap<Mark, Mark>();
 
 /** Returns the same journal when none of `ids` is waiting in it. */
 export function acknowledge(journal: Journal, ids: readonly string[]): Journal {
-  if (ids.length === 0) {
-    return journal;
-  }
-  let { marks, test } = journal;
-  for (const mark of Object.values(marks)) {
-    if (mark.unacknowledged && ids.includes(mark.unacknowledged.id)) {
-      const { currencyCode } = mark.unacknowledged;
-      marks = { ...marks, [currencyCode]: { ...mark, unacknowledged: null } };
+  let result = journal;
+  for (const code of ids.length > 0 ? CURRENCY_CODES : []) {
+    const mark = journal[code];
+    if (mark?.unacknowledged && ids.includes(mark.unacknowledged.id)) {
+      const next = acknowledgedMarks.get(mark) ?? {
+        ...mark,
+        unacknowledged: null,
+      };
+      acknowledgedMarks.set(mark, next);
+      result = { ...result, [code]: next };
     }
   }
-  if (test && ids.includes(test.id)) {
-    test = null;
-  }
-  return marks === journal.marks && test === journal.test
-    ? journal
-    : { ...journal, marks, test };
+  return journal.test && ids.includes(journal.test.id)
+    ? { ...result, test: null }
+    : result;
 }

@@ -1,12 +1,13 @@
 // What an installation follows, and what saving new choices does to its journal.
 import {
   ALWAYS_FOLLOWED,
+  CURRENCY_CODES,
   type AlertChoices,
   type BankId,
   type CurrencyCode,
 } from '@rates/contract';
 import {
-  EMPTY_JOURNAL,
+  BLANK_MARK,
   type AlertState,
   type Baseline,
   type Following,
@@ -29,52 +30,47 @@ export function needsBaseline(following: Following): boolean {
   return following.minMovePercent > 0 || following.catchUp;
 }
 
-/** Today's prices, except for the banks that `kept` already has. */
-export function baselineOf(
-  following: Following,
-  trails: readonly Trail[],
-  kept: Baseline = {},
-): Baseline {
-  const baseline: Baseline = {};
-  for (const { bankId, price, changedAt } of trails) {
-    if (followsBank(following, bankId)) {
-      baseline[bankId] = kept[bankId] ?? [price.buy, price.sell, changedAt];
-    }
-  }
-  return baseline;
+export function baselineOf(trails: readonly Trail[]): Baseline {
+  return Object.fromEntries(
+    trails.map(({ bankId, price, changedAt }) => [
+      bankId,
+      [price.buy, price.sell, changedAt],
+    ]),
+  );
 }
 
 export function newestChange(trails: readonly Trail[]): number {
   return trails.reduce((newest, trail) => Math.max(newest, trail.changedAt), 0);
 }
 
-/** Marks outlive any choice, so that saving never resets the throttle. */
+/** The times in a mark outlive any choice, so saving never resets the throttle. */
 export function withChoices(
-  journal: Journal,
+  before: AlertState,
   { enabled, ...choices }: AlertChoices,
   market: Trails,
   now: number,
 ): AlertState {
-  if (!enabled) {
-    const marks = Object.fromEntries(
-      Object.entries(journal.marks).map(([code, mark]) => [
-        code,
-        { ...mark, unacknowledged: null },
-      ]),
-    );
-    return { following: null, journal: { ...EMPTY_JOURNAL, marks } };
-  }
   // Within one millisecond, a change is earlier if it is already known.
   const since = Math.max(now - 1, ...[...market.values()].map(newestChange));
-  const following = { ...choices, since };
-  const measured = needsBaseline(following)
-    ? followedCurrencies(following)
-    : [];
-  const baselines = Object.fromEntries(
-    measured.map(code => [
-      code,
-      baselineOf(following, market.get(code) ?? [], journal.baselines[code]),
-    ]),
-  );
-  return { following, journal: { ...journal, baselines } };
+  const following = enabled ? { ...choices, since } : null;
+  const followed = following ? followedCurrencies(following) : [];
+  const measures = following !== null && needsBaseline(following);
+  const wasFollowed = ([bankId]: [string, unknown]) =>
+    before.following && followsBank(before.following, bankId as BankId);
+
+  const journal: Journal = { ...before.journal };
+  for (const code of CURRENCY_CODES) {
+    const mark = journal[code] ?? BLANK_MARK;
+    if (!followed.includes(code)) {
+      journal[code] &&= { ...mark, unacknowledged: null, baseline: null };
+    } else if (measures) {
+      const kept = Object.entries(mark.baseline ?? {}).filter(wasFollowed);
+      const today = baselineOf(market.get(code) ?? []);
+      const baseline = { ...today, ...Object.fromEntries(kept) };
+      journal[code] = { ...mark, baseline };
+    } else {
+      journal[code] &&= { ...mark, baseline: null };
+    }
+  }
+  return { following, journal };
 }

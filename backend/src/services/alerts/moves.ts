@@ -3,20 +3,12 @@ import {
   ALERT_GAP,
   ALERT_LIFE,
   isStale,
-  type CurrencyCode,
   type PricePair,
   type RateAlert,
 } from '@rates/contract';
 import { followsBank } from './following';
 import { isQuiet, lastQuietEnd } from './quietHours';
-import type {
-  Baseline,
-  Change,
-  Following,
-  Journal,
-  Mark,
-  Trail,
-} from './types';
+import type { Baseline, Change, Following, Mark, Trail } from './types';
 
 export interface Move {
   trail: Trail;
@@ -37,7 +29,7 @@ function percentMoved(from: PricePair, to: PricePair): number {
 
 function baselinePrice(
   { bankId, start }: Trail,
-  baseline: Baseline | undefined,
+  baseline: Baseline | null,
 ): PricePair | undefined {
   const saved = baseline?.[bankId];
   return saved && (start === null || start.at <= saved[2])
@@ -48,15 +40,15 @@ function baselinePrice(
 /** The end of a silence that nothing has been handed over since, if any. */
 function catchUpMoment(
   following: Following,
-  mark: Mark | undefined,
+  mark: Mark,
   now: number,
 ): number | undefined {
   const since = Math.max(
     now - ALERT_LIFE,
     following.since + 1,
-    (mark?.handedAt ?? 0) + 1,
+    mark.handedAt + 1,
   );
-  const windowEnd = mark ? mark.firstAt + ALERT_GAP : -Infinity;
+  const windowEnd = mark.firstAt + ALERT_GAP;
   const moment = Math.max(windowEnd, lastQuietEnd(following, since, now));
   return moment >= since && moment <= now ? moment : undefined;
 }
@@ -64,18 +56,16 @@ function catchUpMoment(
 /** `anyCounted` says whether some change counted, even if it came to nothing. */
 export function weighMoves(
   following: Following,
-  journal: Journal,
-  code: CurrencyCode,
+  mark: Mark,
   trails: readonly Trail[],
   now: number,
 ): { moves: Move[]; anyCounted: boolean } {
   const { minMovePercent, catchUp } = following;
-  const mark = journal.marks[code];
   const countsFrom = Math.max(
     now - ALERT_LIFE,
     following.since + 1,
-    (journal.settledUpTo[code] ?? 0) + 1,
-    mark ? mark.firstAt + ALERT_GAP : 0,
+    mark.settledUpTo + 1,
+    mark.firstAt + ALERT_GAP,
   );
   const caughtUpAt = catchUp ? catchUpMoment(following, mark, now) : undefined;
   const usesBaseline = minMovePercent > 0 || caughtUpAt !== undefined;
@@ -99,7 +89,7 @@ export function weighMoves(
     const first = trail.changes.find(counts);
     const last = first && trail.changes.findLast(counts);
     const from =
-      (usesBaseline ? baselinePrice(trail, journal.baselines[code]) : null) ??
+      (usesBaseline ? baselinePrice(trail, mark.baseline) : null) ??
       first?.from;
     // Judged at the last change that counts, so a silent one tips no balance.
     const byChange = from && first && last && isEnough(from, last.to);

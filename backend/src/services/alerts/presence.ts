@@ -1,7 +1,7 @@
 // An installation that is in touch with this process, by socket or by a poll.
 import { DAY, MAX_ACKS, type RateAlert } from '@rates/contract';
-import { acknowledge, dueAlerts, nextWake } from './dueAlerts';
-import type { Installation, Trails } from './types';
+import { acknowledge, dueAlerts, nextWake, type Moment } from './dueAlerts';
+import type { Installation, Update } from './types';
 
 export interface Listener {
   /** The ids that it has been given; null until it has had an answer. */
@@ -24,14 +24,15 @@ export interface Turn {
   installation: Installation | undefined;
   edits: number;
   alerts: RateAlert[];
-  mustStore: boolean;
+  /** What must be stored before the alerts are sent. */
+  update: Update | null;
 }
 
 function unsent({ sent }: Listener, alerts: RateAlert[]): RateAlert[] {
   return sent ? alerts.filter(alert => !sent.includes(alert.id)) : alerts;
 }
 
-export function decide(turn: Turn, trails: Trails, now: number): void {
+export function decide(turn: Turn, moment: Moment): void {
   const { installation, listeners } = turn;
   if (!installation) {
     return;
@@ -40,16 +41,24 @@ export function decide(turn: Turn, trails: Trails, now: number): void {
   const acknowledged = acknowledge(installation.journal, turn.acks);
   const { alerts, journal } =
     listeners.length > 0
-      ? dueAlerts({ following, journal: acknowledged }, trails, now)
+      ? dueAlerts({ following, journal: acknowledged }, moment)
       : { alerts: [], journal: acknowledged };
   turn.alerts = alerts;
   // Even a repeat is stored first: that proves this copy of the choices current.
-  turn.mustStore =
+  const mustStore =
     journal !== installation.journal ||
-    now - installation.seenAt >= DAY ||
+    moment.now - installation.seenAt >= DAY ||
     listeners.some(listener => unsent(listener, alerts).length > 0);
-  if (turn.mustStore) {
-    turn.installation = { ...installation, journal };
+  if (mustStore) {
+    const { key, revision } = installation;
+    const next = {
+      key,
+      revision: revision + 1,
+      following,
+      journal,
+      seenAt: moment.now,
+    };
+    turn.update = { installation: next, previous: installation.journal };
   }
 }
 
@@ -88,14 +97,14 @@ export class Presence {
   beginTurn(): Turn {
     const { listeners, acks, installation, edits } = this;
     this.acks = [];
-    const undecided = { alerts: [], mustStore: false };
     return {
       presence: this,
       listeners,
       acks,
       installation,
       edits,
-      ...undecided,
+      alerts: [],
+      update: null,
     };
   }
 
@@ -115,16 +124,10 @@ export class Presence {
   }
 
   endTurn(turn: Turn, now: number): void {
-    const { installation, alerts } = turn;
+    const { alerts } = turn;
+    const installation = turn.update?.installation ?? turn.installation;
     if (turn.edits === this.edits) {
-      this.installation =
-        installation && turn.mustStore
-          ? {
-              ...installation,
-              revision: installation.revision + 1,
-              seenAt: now,
-            }
-          : installation;
+      this.installation = installation;
     }
     this.wakeAt = installation ? nextWake(installation, now) : Infinity;
     for (const listener of turn.listeners) {

@@ -40,26 +40,34 @@ export interface Following extends Omit<AlertChoices, 'enabled'> {
   since: number;
 }
 
-/** The last alert handed over for one currency. */
-export interface Mark {
-  handedAt: number;
-  /** The first change that it announced, which opens the silent window. */
-  firstAt: number;
-  unacknowledged: RateAlert | null;
-}
-
-/** The followed banks' prices at the last alert, or when following began. */
+/** Each bank's price at the last alert, or when following it began. */
 export type Baseline = Partial<
   Record<BankId, [buy: Ticks, sell: Ticks, changedAt: number]>
 >;
 
-export interface Journal {
-  marks: Partial<Record<CurrencyCode, Mark>>;
+/** Where an installation stands with one currency. Many may share one object. */
+export interface Mark {
+  /** When the last alert was handed over. */
+  readonly handedAt: number;
+  /** The first change that it announced, which opens the silent window. */
+  readonly firstAt: number;
   /** Changes up to this time were announced, or found to cancel out. */
-  settledUpTo: Partial<Record<CurrencyCode, number>>;
-  /** Kept only for a minimum move or catch-up, which measure from them. */
-  baselines: Partial<Record<CurrencyCode, Baseline>>;
-  test: { id: string; askedAt: number } | null;
+  readonly settledUpTo: number;
+  readonly unacknowledged: RateAlert | null;
+  /** Kept only for a minimum move or catch-up, which measure from it. */
+  readonly baseline: Baseline | null;
+}
+
+export const BLANK_MARK: Mark = {
+  handedAt: 0,
+  firstAt: 0,
+  settledUpTo: 0,
+  unacknowledged: null,
+  baseline: null,
+};
+
+export interface Journal extends Partial<Record<CurrencyCode, Mark>> {
+  test?: { id: string; askedAt: number } | null;
 }
 
 export interface AlertState {
@@ -68,15 +76,14 @@ export interface AlertState {
   journal: Journal;
 }
 
-export const EMPTY_JOURNAL: Journal = {
-  marks: {},
-  settledUpTo: {},
-  baselines: {},
-  test: null,
-};
-
 export interface Installation extends AlertState {
   key: string;
   revision: number;
   seenAt: number;
+}
+
+/** An installation at its next revision, with the journal that it had before. */
+export interface Update {
+  installation: Installation;
+  previous: Journal;
 }

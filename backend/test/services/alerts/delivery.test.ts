@@ -243,13 +243,20 @@ describe('a delivery that breaks', () => {
     const market = await startMarket();
     const phone = await Phone.install(market);
     const socket = await phone.connect();
-    const rename = (from, to) =>
-      market.parts.database.db.schema.alterTable(from).renameTo(to).execute();
-    await rename('installations', 'elsewhere');
+    const rename = async (from, to) => {
+      const { schema } = market.parts.database.db;
+      for (const table of ['installations', 'alert_receipts']) {
+        await schema
+          .alterTable(table + from)
+          .renameTo(table + to)
+          .execute();
+      }
+    };
+    await rename('', '_away');
     await market.move('cib', 'USD', 48.2);
     expect(await socket.heard()).toEqual([]);
     expect((await phone.call('POST', 'inbox', {})).status).toBeGreaterThan(499);
-    await rename('elsewhere', 'installations');
+    await rename('_away', '');
     await expect.poll(socket.alerts).toHaveLength(1);
     expect(
       market.logged.filter(line => line.msg.includes('alerts are waiting')),

@@ -13,14 +13,13 @@ import {
   nextWake,
 } from '../../../src/services/alerts/dueAlerts';
 import { withChoices } from '../../../src/services/alerts/following';
-import { EMPTY_JOURNAL } from '../../../src/services/alerts/types';
 
 const NIGHT = { quietStart: '21:00', quietEnd: '07:00' };
 
 /** One installation and two banks' dollars, from noon in Cairo. */
 function scene(choices = {}) {
   let now = Date.parse('2027-01-10T12:00+02:00');
-  let state = { following: null, journal: EMPTY_JOURNAL };
+  let state = { following: null, journal: {} };
   const trails = new Map();
   const market = () => new Map([['USD', [...trails.values()]]]);
   const pair = (buy, sell = buy + 0.1) => ({
@@ -60,11 +59,15 @@ function scene(choices = {}) {
     },
     save(edits = {}) {
       const saved = { ...DEFAULT_ALERT_CHOICES, enabled: true, ...choices };
-      state = withChoices(state.journal, { ...saved, ...edits }, market(), now);
+      state = withChoices(state, { ...saved, ...edits }, market(), now);
       return self;
     },
     peek() {
-      const { alerts, journal } = dueAlerts(state, market(), now);
+      const { alerts, journal } = dueAlerts(state, {
+        market: market(),
+        now,
+        marks: new Map(),
+      });
       state = { ...state, journal };
       return alerts;
     },
