@@ -40,7 +40,12 @@ export default function RootStack() {
           component={BankRatesScreen}
           getId={({ params }) => params.currency}
         />
-        <Stack.Screen name="RateChart" component={RateChartScreen} />
+        <Stack.Screen
+          name="RateChart"
+          component={RateChartScreen}
+          // A swipe that goes back from anywhere would take over the drag.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen
           name="NotificationSettings"
           component={NotificationSettingsScreen}

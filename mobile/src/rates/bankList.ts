@@ -4,6 +4,7 @@ import {
   changedAtOf,
   currencyOf,
   isStale,
+  toPounds,
   type BankId,
   type CurrencyCode,
 } from '@rates/contract';
@@ -13,6 +14,7 @@ import { selectNow } from '../store/clockSlice';
 import { selectBankQuotes, selectQuote } from '../store/rateSelectors';
 import { dotted } from '../utils/bidi';
 import { momentText } from '../utils/timeText';
+import { totalText } from './amount';
 import { orderBanks } from './bankOrder';
 import { selectBestBanks } from './bestSelectors';
 
@@ -20,9 +22,18 @@ export function selectBankOrder(state: RootState, currency: CurrencyCode) {
   return orderBanks(selectBankQuotes(state, currency), state.uiPrefs);
 }
 
-export function selectHighestPrice(state: RootState, currency: CurrencyCode) {
+/** The shape of the longest price or total, such as "00.0000". */
+export function selectWidestText(
+  state: RootState,
+  currency: CurrencyCode,
+  amount: number | null,
+) {
   const quotes = selectBankQuotes(state, currency);
-  return Math.max(0, ...quotes.map(quote => quote.sell.price));
+  const highest = Math.max(0, ...quotes.map(quote => quote.sell.price));
+  const text = amount
+    ? totalText(amount, highest, currencyOf(currency).unit)
+    : toPounds(highest).toFixed(4);
+  return text.replace(/\d/g, '0');
 }
 
 /** Flat, so that a row is drawn again only when what it shows changes. */

@@ -5,7 +5,8 @@ import type { SortOrder } from '../store/uiPrefsSlice';
 // gives the same result on every phone, which Intl.Collator does not.
 const BY_NAME: readonly BankId[] = BANKS.map(({ id, nameAr }) => ({
   id,
-  name: foldText(nameAr),
+  // An Arabic index lists Latin letters last.
+  name: foldText(nameAr).replace(/[a-z]/g, '\uFFFF$&'),
 }))
   .sort((a, b) => (a.name < b.name ? -1 : 1))
   .map(({ id }) => id);

@@ -39,7 +39,7 @@ export function withDemo(options?: Parameters<typeof startDemo>[0]) {
 /** Launches the app on what is stored; `screen.unmount()` quits it. */
 export async function renderApp() {
   render(<App />);
-  await screen.findAllByRole('tab');
+  await screen.findAllByRole('heading');
 }
 
 /** Changes only what the phone claims: the backend still answers. */

@@ -50,7 +50,7 @@ export default function TextField({
           setFocused(false);
           input.onBlur?.(event);
         }}
-        style={styles.input}
+        style={[styles.input, input.value === '' && styles.empty]}
       />
       {input.value !== '' && input.editable !== false && (
         <Tappable
@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  empty: { writingDirection: 'rtl' },
   clear: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -42,7 +42,12 @@ export default function TextTabs<Value>({
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
-  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  tab: {
+    flexGrow: 1,
+    paddingVertical: space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   underline: {
     position: 'absolute',
     bottom: 2,

@@ -14,32 +14,35 @@ interface Props {
 
 /** The line above a list of `QuoteRow`s. */
 export default function QuoteHeading({ title, layout, sideNames }: Props) {
+  const inColumns = layout.mode === 'columns';
+  const cell = inColumns ? { width: layout.columnWidth } : styles.fill;
   return (
-    <View style={styles.heading}>
-      <AppText variant="caption" tone="secondary" style={styles.title}>
+    <View style={[styles.heading, inColumns && styles.line]}>
+      <AppText
+        variant="caption"
+        tone="secondary"
+        style={inColumns && styles.fill}
+      >
         {title}
       </AppText>
-      {layout.mode === 'columns' &&
-        SIDES.map(side => (
-          <AppText
-            key={side}
-            variant="caption"
-            tone="secondary"
-            style={[styles.column, { width: layout.columnWidth }]}
-          >
-            {sideNames?.[side] ?? t(`prices.side.${side}`)}
-          </AppText>
-        ))}
+      {layout.mode !== 'lines' && (
+        <View style={styles.line}>
+          {SIDES.map(side => (
+            <View key={side} style={cell}>
+              <AppText variant="caption" tone="secondary" style={styles.side}>
+                {sideNames?.[side] ?? t(`prices.side.${side}`)}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: space.sm,
-  },
-  title: { flex: 1 },
-  column: { paddingHorizontal: space.xs },
+  heading: { paddingVertical: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  side: { paddingHorizontal: space.xs },
 });

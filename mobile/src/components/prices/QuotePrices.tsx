@@ -49,9 +49,9 @@ export default function QuotePrices({
           side={side}
           value={quote[side]}
           heading={
-            mode === 'columns'
-              ? undefined
-              : (sideNames?.[side] ?? t(`prices.side.${side}`))
+            mode === 'lines'
+              ? (sideNames?.[side] ?? t(`prices.side.${side}`))
+              : undefined
           }
           best={best?.[side]}
           total={totals?.[side]}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import { space } from '../../theme';
+import { space, TOUCH_TARGET } from '../../theme';
 import ListRow from '../common/ListRow';
 import Tappable from '../common/Tappable';
 import ChangeDetails from './ChangeDetails';
@@ -40,7 +40,7 @@ export default function QuoteRow({
       subtitle={subtitle}
       muted={stale || !quote}
       onPress={onNamePress}
-      style={inColumns && styles.name}
+      style={inColumns ? styles.nameBeside : styles.nameAbove}
     />
   );
 
@@ -73,7 +73,8 @@ export default function QuoteRow({
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'center' },
-  stacked: { paddingBottom: space.sm },
-  name: { flex: 1 },
+  stacked: { paddingBottom: space.xs },
+  nameBeside: { flex: 1, paddingEnd: space.xs, paddingVertical: space.xs },
+  nameAbove: { minHeight: TOUCH_TARGET, paddingBottom: 0 },
   prices: { alignSelf: 'stretch', justifyContent: 'center' },
 });

@@ -16,12 +16,12 @@ const DIGIT = 9;
 const SEPARATOR = 4.5;
 const ARROW = 16;
 const NARROWEST_NAME = 84;
-const NARROWEST_COLUMN = 94;
+const NARROWEST_COLUMN = 90;
 
 const CARD_EDGES = 2 * (GUTTER + space.md + 1);
 
 /** The densest layout in which `widestText`, a price, is never cut. */
-export function useQuoteLayout(widestText = ''): QuoteLayout {
+export function useQuoteLayout(widestText = '000.0000'): QuoteLayout {
   const room =
     Math.min(useWindowDimensions().width, PAGE_MAX_WIDTH) - CARD_EDGES;
   const scale = Math.min(useTextScale(), MAX_TEXT_SCALE);

@@ -52,7 +52,11 @@ export default function BankFilters({
   sort,
   onSortChange,
 }: Props) {
-  const field = { flexGrow: 1, flexBasis: NARROWEST_FIELD * useTextScale() };
+  const field = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: NARROWEST_FIELD * useTextScale(),
+  };
   const problem = problemWith(reading);
   const chosen = SORTS.find(
     ({ value }) =>

@@ -56,7 +56,7 @@ function BestBuyCard({ currency, onOpen }: Props) {
       <AppText
         variant="caption"
         tone="secondary"
-        numberOfLines={2}
+        numberOfLines={1}
         style={styles.line}
       >
         {bank && tied

@@ -15,8 +15,8 @@ import { t } from '../../i18n';
 import { rates } from '../../i18n/ar/rates';
 import type { StackScreenProps } from '../../navigation/screenProps';
 import { useTextScale } from '../../platform/textScale';
-import { amountText, readAmount, totalText } from '../../rates/amount';
-import { selectHighestPrice } from '../../rates/bankList';
+import { amountText, readAmount } from '../../rates/amount';
+import { selectWidestText } from '../../rates/bankList';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { sortChosen } from '../../store/uiPrefsSlice';
 import { GUTTER, LARGE_TEXT, space } from '../../theme';
@@ -27,7 +27,7 @@ export default function BankRatesScreen({
   route,
 }: StackScreenProps<'BankRates'>) {
   const { currency } = route.params;
-  const { nameAr, unit } = currencyOf(currency);
+
   const dispatch = useAppDispatch();
   const sort = useAppSelector(state => state.uiPrefs);
   const [query, setQuery] = useState('');
@@ -35,11 +35,7 @@ export default function BankRatesScreen({
   const reading = readAmount(typedAmount);
   const amount = reading.kind === 'amount' ? reading.thousandths : null;
   const layout = useQuoteLayout(
-    useAppSelector(state =>
-      amount
-        ? totalText(amount, selectHighestPrice(state, currency), unit)
-        : '',
-    ),
+    useAppSelector(state => selectWidestText(state, currency, amount)),
   );
   // Large text would leave the rows no room under fixed controls.
   const controlsScroll = useTextScale() > LARGE_TEXT;
@@ -79,7 +75,7 @@ export default function BankRatesScreen({
 
   return (
     <ScreenFrame
-      title={nameAr}
+      title={currencyOf(currency).nameAr}
       badge={<Flag currency={currency} />}
       aside={<LastUpdated />}
       scroll={false}
