@@ -12,10 +12,7 @@ interface Props {
 
 function summaryOf(chosen: BankId[]): string {
   const [first] = chosen;
-  if (!first) {
-    return t('alerts.banks.all');
-  }
-  return chosen.length === 1
+  return first && chosen.length === 1
     ? bankOf(first).nameAr
     : t('alerts.banks.chosen', { count: chosen.length });
 }
@@ -33,7 +30,6 @@ export default function BankFilter({ chosen, onChange, disabled }: Props) {
       {isOpen && !disabled && (
         <BankSheet
           chosen={chosen}
-          summary={summaryOf(chosen)}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
         />

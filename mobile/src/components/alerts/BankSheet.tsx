@@ -15,17 +15,11 @@ import Sheet from './Sheet';
 interface Props {
   /** Empty means every bank. */
   chosen: BankId[];
-  summary: string;
   onChange(chosen: BankId[]): void;
   onClose(): void;
 }
 
-export default function BankSheet({
-  chosen,
-  summary,
-  onChange,
-  onClose,
-}: Props) {
+export default function BankSheet({ chosen, onChange, onClose }: Props) {
   const [query, setQuery] = useState('');
   const found = [...searchBanks(query)];
   return (
@@ -59,7 +53,10 @@ export default function BankSheet({
         )}
       </ScrollView>
       <Button
-        label={dotted(t('alerts.banks.done'), summary)}
+        label={dotted(
+          t('alerts.banks.done'),
+          t('alerts.banks.chosen', { count: chosen.length }),
+        )}
         onPress={onClose}
       />
     </Sheet>

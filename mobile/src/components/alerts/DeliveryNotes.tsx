@@ -3,7 +3,7 @@ import { Linking, Platform, View } from 'react-native';
 import { watchChecks, type LastChecks } from '../../alerts/lastChecks';
 import { t } from '../../i18n';
 import { backgroundPoll } from '../../platform/backgroundPoll';
-import { batterySaver } from '../../platform/notifier';
+import { batterySaver, keepAwake } from '../../platform/notifier';
 import type { AlertPrefs } from '../../store/alertsSlice';
 import { momentText } from '../../utils/timeText';
 import AppText from '../common/AppText';
@@ -20,7 +20,7 @@ interface Props {
 
 function limitsLine({ instant }: AlertPrefs): string {
   if (Platform.OS === 'android') {
-    return t(`alerts.limits.${instant ? 'instant' : 'android'}`);
+    return t(`alerts.limits.${instant && keepAwake ? 'instant' : 'android'}`);
   }
   return t(`alerts.limits.${Platform.OS === 'ios' ? 'ios' : 'web'}`);
 }

@@ -6,7 +6,7 @@ import {
 } from '../../alerts/draft';
 import { t } from '../../i18n';
 import { useTextScale } from '../../platform/textScale';
-import { space } from '../../theme';
+import { LARGE_TEXT, space } from '../../theme';
 import { isolateLtr } from '../../utils/bidi';
 import SwitchRow from '../common/SwitchRow';
 import TimeField from './TimeField';
@@ -43,7 +43,7 @@ function problemOf(draft: AlertDraft, field: (typeof FIELDS)[number]) {
 }
 
 export default function QuietHours({ draft, onChange, ...state }: Props) {
-  const isLargeText = useTextScale() > 1.3;
+  const isLargeText = useTextScale() > LARGE_TEXT;
   return (
     <>
       <SwitchRow

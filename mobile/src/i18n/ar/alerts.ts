@@ -88,6 +88,8 @@ export const alerts = {
   banks: {
     title: 'البنوك',
     all: 'كل البنوك',
+    chosen_zero: 'كل البنوك',
+    chosen_one: 'بنك واحد',
     chosen_two: 'بنكان',
     chosen_few: '{{count}} بنوك',
     chosen_many: '{{count}} بنكًا',

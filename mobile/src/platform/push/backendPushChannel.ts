@@ -28,7 +28,7 @@ export function createBackendPushChannel(): PushChannel {
   async function collect() {
     const due = await asFollower(who => requestInbox(who, []));
     if (!due) {
-      return;
+      return true;
     }
     const ids = await deliver(due);
     await reportCheck();
@@ -36,6 +36,7 @@ export function createBackendPushChannel(): PushChannel {
       // What fell due in between is shown now, and acknowledged next time.
       await deliver((await asFollower(who => requestInbox(who, ids))) ?? []);
     }
+    return ids.length === due.length;
   }
 
   return {

@@ -17,7 +17,8 @@ const POLLS_SKIPPED_IN_BACK_OFF = 4;
 interface Receiver {
   /** Resolves to the ids that may be acknowledged. */
   deliver(alerts: unknown[]): Promise<string[]>;
-  collect(): Promise<void>;
+  /** Resolves true if nothing is left waiting. */
+  collect(): Promise<boolean>;
   reportCheck(): Promise<void>;
 }
 
@@ -51,6 +52,8 @@ export function listenOn(choice: SocketChoice, receiver: Receiver): () => void {
   let tokenSent: string | null = null;
   let isAnswered = false;
   let hasAsked = false;
+  // A socket sends an alert once, so one that could not be shown needs a poll.
+  let hasLeftovers = false;
   let failures = 0;
   let pollsToSkip = 0;
 
@@ -70,8 +73,8 @@ export function listenOn(choice: SocketChoice, receiver: Receiver): () => void {
   async function check() {
     hasAsked = true;
     try {
-      if (!isAnswered) {
-        await receiver.collect();
+      if (!isAnswered || hasLeftovers) {
+        hasLeftovers = !(await receiver.collect());
       }
       await identify();
       failures = 0;
@@ -86,6 +89,7 @@ export function listenOn(choice: SocketChoice, receiver: Receiver): () => void {
     if (message.type === 'alerts') {
       isAnswered = hasAsked = true;
       const ids = await receiver.deliver(message.alerts);
+      hasLeftovers ||= ids.length < message.alerts.length;
       if (ids.length > 0) {
         link.send({ type: 'ack', ids });
       }
@@ -119,11 +123,11 @@ export function listenOn(choice: SocketChoice, receiver: Receiver): () => void {
     },
   });
 
-  const timer = setInterval(() => {
+  const timer = setInterval(async () => {
     if (pollsToSkip > 0) {
       pollsToSkip -= 1;
     } else {
-      check();
+      await check();
     }
   }, POLL_EVERY);
 

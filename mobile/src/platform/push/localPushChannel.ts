@@ -1,7 +1,7 @@
 import type { AlertChoices, RateAlert } from '@rates/contract';
 import type { AlertHandler, PushChannel } from './types';
 
-export interface LocalPushChannel extends PushChannel {
+interface LocalPushChannel extends PushChannel {
   deviceId: string | null;
   tags: AlertChoices | null;
   /** Resolves true if the app dealt with the alert. */
@@ -32,7 +32,7 @@ export function createLocalPushChannel(): LocalPushChannel {
       return (await Promise.all(results)).includes(true);
     },
     listen: () => () => {},
-    async collect() {},
+    collect: async () => true,
     onChecked: () => () => {},
     async sendTest() {},
   };

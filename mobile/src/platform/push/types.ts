@@ -19,9 +19,9 @@ export interface PushChannel {
 
   /** Takes alerts as they fall due. */
   listen(socket: SocketChoice): () => void;
-  /** Takes what is due now, once. */
-  collect(): Promise<void>;
-  /** Called whenever the channel knows that nothing else is waiting. */
+  /** Takes what is due now. Resolves true if all of it was dealt with. */
+  collect(): Promise<boolean>;
+  /** Called each time the sender answers, with alerts or without. */
   onChecked(handler: () => Promise<void>): () => void;
   /** Resolves once the sender has been asked and its answer collected. */
   sendTest(): Promise<void>;
