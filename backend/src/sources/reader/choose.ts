@@ -1,39 +1,72 @@
 // Picks one reading for each code from all that a page offers.
 import { SIDES, type PricePair } from '@rates/contract';
-import type { PageReading } from '../types';
+import type { PageReading, Reading } from '../types';
 import type { Offer, Offers } from './offers';
+
+type Choice = Omit<PageReading, 'datedAt'>;
 
 const LONGEST_TICKER = 3;
 
-export function chooseReadings({
-  offers,
-  refused,
-}: Offers): Omit<PageReading, 'datedAt'> {
-  const result: Omit<PageReading, 'datedAt'> = { readings: [], skipped: [] };
-  for (const code of new Set([...offers, ...refused].map(each => each.code))) {
+export function chooseReadings({ offers, refused }: Offers): Choice {
+  // A list out of sight that the page contradicts is out of date as a whole.
+  const { readings } = chooseAmong(offers);
+  const outdated = new Set(
+    readings.flatMap(each => listsAgainst(each, offers)),
+  );
+  const choice = chooseAmong(offers.filter(offer => !outdated.has(offer.list)));
+
+  const offered = new Set(offers.map(offer => offer.code));
+  const reasons = new Map(refused.toReversed().map(each => [each.code, each]));
+  choice.skipped.push(
+    ...[...reasons.values()].reverse().filter(({ code }) => !offered.has(code)),
+  );
+  return choice;
+}
+
+function chooseAmong(offers: Offer[]): Choice {
+  const choice: Choice = { readings: [], skipped: [] };
+  for (const code of new Set(offers.map(offer => offer.code))) {
     const own = offers.filter(offer => offer.code === code);
+    const shown = longestShown(own);
     // An unlabelled ticker may be showing either kind.
-    const isShown = own.some(offer => !offer.minor);
     const cash = agreed(
-      own.filter(o => o.kind === 'cash' || (!o.kind && !(o.minor && isShown))),
+      own.filter(({ kind, list }) =>
+        kind ? kind === 'cash' : !list.minor || !outranks(shown, list.size),
+      ),
     );
     const transfer = agreed(own.filter(offer => offer.kind === 'transfer'));
     const takesTransfer =
       transfer && (!cash || (hasBlank(cash) && !hasBlank(transfer)));
-    const outcome =
-      (takesTransfer ? transfer : cash) ??
-      refused.find(each => each.code === code)?.reason;
+    const outcome = takesTransfer ? transfer : cash;
     if (typeof outcome === 'string') {
-      result.skipped.push({ code, reason: outcome });
+      choice.skipped.push({ code, reason: outcome });
     } else if (outcome) {
-      result.readings.push({
+      choice.readings.push({
         code,
         ...outcome,
         kind: takesTransfer ? 'transfer' : 'cash',
       });
     }
   }
-  return result;
+  return choice;
+}
+
+function listsAgainst(reading: Reading, offers: Offer[]): Offer['list'][] {
+  const rivals = offers.filter(
+    ({ code, kind = 'cash', list }) =>
+      list.minor && code === reading.code && kind === reading.kind,
+  );
+  const agreeing = new Set(
+    rivals
+      .filter(
+        ({ outcome }) =>
+          typeof outcome === 'string' ||
+          isRoundingOf(outcome, reading) ||
+          isRoundingOf(reading, outcome),
+      )
+      .map(offer => offer.list),
+  );
+  return rivals.map(offer => offer.list).filter(list => !agreeing.has(list));
 }
 
 function hasBlank(outcome: Offer['outcome']): boolean {
@@ -42,27 +75,38 @@ function hasBlank(outcome: Offer['outcome']): boolean {
   );
 }
 
+function longest(offers: Offer[]): number {
+  return offers.reduce((size, { list }) => Math.max(size, list.size), 0);
+}
+
+function longestShown(offers: Offer[]): number {
+  return longest(offers.filter(({ list }) => !list.minor));
+}
+
 function isTickerBeside(size: number, otherSize: number): boolean {
   return (
     size <= LONGEST_TICKER && otherSize > Math.max(LONGEST_TICKER, 2 * size)
   );
 }
 
-/** The offers that no other outranks. */
+/** A mere ticker on show and a long list out of sight must agree instead. */
+function outranks(shownSize: number, minorSize: number): boolean {
+  return shownSize > 0 && !isTickerBeside(shownSize, minorSize);
+}
+
 function foremost(offers: Offer[]): Offer[] {
-  const longest = (list: Offer[]) =>
-    list.reduce((size, offer) => Math.max(size, offer.listSize), 0);
-  const [ofAll, ofShown] = [
-    longest(offers),
-    longest(offers.filter(o => !o.minor)),
-  ];
-  // A short list on show and a long one out of sight must agree.
-  const minorsCount = ofShown === 0 || isTickerBeside(ofShown, ofAll);
-  const ranked = offers.filter(({ minor, listSize }) =>
-    minor
-      ? minorsCount && !isTickerBeside(listSize, ofAll)
-      : !isTickerBeside(listSize, ofShown),
-  );
+  const [ofAll, shown] = [longest(offers), longestShown(offers)];
+  const ranked = offers.filter(({ outcome, list: { minor, size } }) => {
+    // Stray words and numbers make short lists that cannot be read.
+    const isStray =
+      typeof outcome === 'string' && size === 1 && (minor ? ofAll : shown) > 1;
+    return (
+      !isStray &&
+      (minor
+        ? !outranks(shown, size) && !isTickerBeside(size, ofAll)
+        : !isTickerBeside(size, shown))
+    );
+  });
   const labelled = ranked.filter(offer => offer.kind);
   return labelled.length > 0 ? labelled : ranked;
 }
@@ -73,15 +117,10 @@ function agreed(offers: Offer[]): Offer['outcome'] | undefined {
   if (pairs.length < outcomes.length || pairs.length === 0) {
     return outcomes.find(outcome => typeof outcome === 'string');
   }
-  const distinct = [
-    ...new Map(pairs.map(p => [`${p.buy} ${p.sell}`, p])).values(),
-  ];
-  return (
-    distinct
-      .slice(0, 3)
-      .find(fine => distinct.every(pair => isRoundingOf(pair, fine))) ??
-    'the page gives different prices, and no label tells them apart'
-  );
+  const finest = pairs.reduce((a, b) => (isRoundingOf(a, b) ? b : a));
+  return pairs.every(pair => isRoundingOf(pair, finest))
+    ? finest
+    : 'the page gives different prices, and no label tells them apart';
 }
 
 /** To two, three or four decimals. */

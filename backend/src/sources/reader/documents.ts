@@ -3,7 +3,7 @@
 import type { Side } from '@rates/contract';
 import { SourceError } from '../sourceError';
 import { mayHoldPrices, readData, type DataReader } from './data/fields';
-import { literalsIn } from './data/literals';
+import { literalsIn, parseLiteral } from './data/literals';
 import { dataOf } from './data/xml';
 import type { PriceList } from './figures';
 import { layOut } from './page/layout';
@@ -21,7 +21,8 @@ export interface Document {
 
 type FieldSides = Record<string, Side> | undefined;
 
-const HTML_TAG = /<(?:html|body|div|td|li|p|span|script|h\d|option)[\s>]/i;
+const HTML_TAG =
+  /<(?:html|body|div|td|li|p|span|script|h\d|option|pre|marquee)[\s>]/i;
 const DEEPEST_EMBEDDING = 3;
 
 export function readDocument(text: string, fieldSides: FieldSides): Document {
@@ -56,7 +57,8 @@ function readEmbedded(
   }
   const tagAt = text.search(/<[a-z?!]/i);
   const bracketAt = text.search(/[[{]/);
-  if (bracketAt >= 0 && (tagAt < 0 || bracketAt < tagAt)) {
+  const isWholePage = depth === 0 && /<body[\s>]/i.test(text);
+  if (bracketAt >= 0 && (tagAt < 0 || bracketAt < tagAt) && !isWholePage) {
     return { lists: readScript(text) };
   }
   if (tagAt === 0 && !HTML_TAG.test(text.replace(/<!\[CDATA\[[^]*/, ''))) {
@@ -79,11 +81,11 @@ function readEmbedded(
 }
 
 function parseFeed(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
+  const data = parseLiteral(text);
+  if (data === undefined) {
     throw new SourceError('unreadable', 'The JSON is damaged or cut short.');
   }
+  return data;
 }
 
 /** Prices in scripts, and in attributes such as a converter's `data-buy`. */

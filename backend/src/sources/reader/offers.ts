@@ -9,16 +9,22 @@ import {
 } from '@rates/contract';
 import type { PriceList } from './figures';
 import type { Kind } from './language/labels';
-import { poundsOf, scaleOf, type Priced, type Scale } from './units';
+import { CERTAINTY } from './language/subject';
+import {
+  LIKELY_DOLLAR,
+  poundsOf,
+  scaleOf,
+  type Priced,
+  type Scale,
+} from './units';
 
 export interface Offer {
   code: PriceCode;
   kind: Kind | undefined;
   /** The prices, or why they cannot be used. */
   outcome: PricePair | string;
-  minor: boolean;
-  /** How many codes its list has. */
-  listSize: number;
+  /** `size` is how many codes it has. */
+  list: { minor: boolean; size: number };
 }
 
 export interface Offers {
@@ -47,6 +53,13 @@ export function offersOf(
     (a, b) => b.codes.size - a.codes.size,
   )) {
     const scale = pricesThePound(list) ? undefined : scaleOf(figures, dollar);
+    // One figure is a coincidence, and all blanks are a template to fill in.
+    if (
+      figures.length < 2 ||
+      figures.every(figure => figure.amount.value === 0)
+    ) {
+      continue;
+    }
     if (!scale && figures.some(figure => figure.amount.value > 0)) {
       const against = dollar
         ? ` at about ${dollar.toFixed(2)} to the dollar`
@@ -56,16 +69,18 @@ export function offersOf(
       continue;
     }
     dollar ??= scale?.dollar;
+    const standing = { minor: list.minor, size: codes.size };
     for (const code of codes) {
-      const own = figures.filter(figure => figure.subject.code === code);
+      const own = surelyNamed(
+        figures.filter(figure => figure.subject.code === code),
+      );
       for (const [kind, group] of byKind(own)) {
         const outcome = pairOf(group, scale);
         result.offers.push({
           code,
           kind,
           outcome,
-          minor: list.minor,
-          listSize: codes.size,
+          list: standing,
         });
       }
     }
@@ -80,8 +95,16 @@ function pricesThePound({ figures }: PriceList): boolean {
       subject.code === 'EGP' &&
       amount.value > 0 &&
       amount.value !== 1 &&
-      amount.value !== 100,
+      amount.value < LIKELY_DOLLAR.lowest,
   );
+}
+
+/** Beside "US Dollar", a bare "Dollar" is some other country's. */
+function surelyNamed(figures: Priced[]): Priced[] {
+  const sure = figures.filter(
+    ({ subject }) => subject.certainty > CERTAINTY.bare,
+  );
+  return sure.length > 0 ? sure : figures;
 }
 
 /** A lone unlabelled side, such as one "Sell" column, serves every kind. */
@@ -130,7 +153,7 @@ function priceOf(
   if (figures.length === 0) {
     return `no ${side} price is labelled`;
   }
-  if (figures.some(figure => Number.isNaN(figure.amount.value))) {
+  if (!price && figures.some(figure => Number.isNaN(figure.amount.value))) {
     return `the ${side} price is not one clear number under its heading`;
   }
   if (price === undefined) {

@@ -40,7 +40,7 @@ const LEEWAY = 2.5;
 /** Gold moves against the dollar far more than currencies do. */
 const GOLD_LEEWAY = 5;
 /** With no hint. The dollar has not been below 7 pounds since 2014. */
-const LIKELY_DOLLAR = { lowest: 7, highest: 300 };
+export const LIKELY_DOLLAR = { lowest: 7, highest: 300 };
 const PIASTRES = 100;
 
 export type Priced = Figure & { subject: { code: PriceCode } };

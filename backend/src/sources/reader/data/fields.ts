@@ -104,12 +104,14 @@ export function readData(
       direct && direct.code !== 'EGP'
         ? direct
         : subjectIn(labelsOfStrings(fields, 3));
-    const isPoundBeside = named?.code === 'EGP' && outer.subject;
-    const subject = (isPoundBeside ? undefined : named) ?? outer.subject;
+    const subject = named && named.code !== 'EGP' ? named : outer.subject;
     const [, per] =
       Object.entries(fields).find(([key]) => labelOfKey(key).role === 'unit') ??
       [];
-    const pure = own.filter(label => label.unknown === 0);
+    // A title such as "Cards" far above the prices says nothing of them.
+    const pure = own.filter(
+      label => label.unknown === 0 && (direct || onlyKind(label) !== 'other'),
+    );
     return {
       subject: subject && { ...subject, per: Number(per) || subject.per },
       side: pure.map(onlySide).find(Boolean) ?? outer.side,
@@ -141,7 +143,8 @@ function labelOfField(key: string): Label {
       (_, code = '', letter) =>
         `${code} ${/t/i.test(letter) ? 'transfer' : 'cash'} `,
     );
-  return labelOfName(spelt);
+  // Cards that hold prices are a page's, not a bank's.
+  return labelOfName(mayHoldPrices(key) ? spelt : spelt.replace(/cards?/i, ''));
 }
 
 /** Under "buy", `rate` is the price, and `id` or `date` is not. */

@@ -42,7 +42,7 @@ export function literalsIn(script: string): Literal[] {
       continue;
     }
     budget -= source.length;
-    const value = parsed(source);
+    const value = parseLiteral(source);
     if (value !== undefined) {
       const before = script.slice(Math.max(0, start - 60), start);
       const [, name = ''] =
@@ -55,7 +55,7 @@ export function literalsIn(script: string): Literal[] {
 }
 
 /** JSON first, which is many times faster. */
-function parsed(source: string): unknown {
+export function parseLiteral(source: string): unknown {
   for (const parse of [JSON.parse, JSON5.parse]) {
     try {
       return parse(source);

@@ -17,6 +17,9 @@ const UNITS = {
     'krone krona kroner kronor kron crown corona kr كرون كرونة كرونا كورون كورونا',
   yen: 'yen yens ين',
   yuan: 'yuan yuans renminbi يوان إيوان',
+  /** Knowing these keeps their prices from being taken for a neighbour's. */
+  foreign:
+    'rupee rupees lira baht zloty ruble rouble peso rand ringgit shekel forint koruna روبية ليرة روبل زلوتي بيزو',
 };
 type Unit = keyof typeof UNITS;
 
@@ -38,7 +41,7 @@ const NAMES: Record<Code, [Unit, string, string, string]> = {
   SAR: ['riyal', 'sa', '', 'saudi ksa سعودي سعودية'],
   KWD: ['dinar', 'kw', 'kd', 'kuwait kuwaiti كويتي الكويت'],
   AED: ['dirham', 'ae', '', 'uae emirates emirati إماراتي الإمارات'],
-  CHF: ['franc', 'ch', 'sfr', 'swiss switzerland سويسري سويسرا'],
+  CHF: ['franc', 'ch', 'sfr', 'swiss suisse switzerland سويسري سويسرا'],
   CAD: ['dollar', 'ca', '', 'canada canadian كندي كندا'],
   DKK: [
     'krone',
@@ -54,7 +57,7 @@ const NAMES: Record<Code, [Unit, string, string, string]> = {
   OMR: ['riyal', 'om', '', 'oman omani عماني عمان'],
   QAR: ['riyal', 'qa', 'qtr', 'qatar qatari قطري قطر'],
   JOD: ['dinar', 'jo', '', 'jordan jordanian أردني الأردن'],
-  CNY: ['yuan', 'cn', 'rmb', 'china chinese صيني الصين'],
+  CNY: ['yuan', 'cn', 'rmb cnh', 'china chinese صيني الصين'],
   EGP: ['pound', 'eg', 'le جم', 'egypt egyptian مصري مصرية مصر'],
 };
 
@@ -67,6 +70,7 @@ const BARE: Partial<Record<Unit, Subject>> = {
   dirham: { code: 'AED', certainty: CERTAINTY.bare },
   franc: { code: 'CHF', certainty: CERTAINTY.bare },
   pound: POUND,
+  foreign: { code: 'other', certainty: CERTAINTY.stranger },
 };
 
 const CODES: Code[] = [...CURRENCY_CODES, 'EGP'];
@@ -134,11 +138,13 @@ export function nameCurrency(words: string[]): {
 } {
   const subjects: Subject[] = [];
   const units = new Set<Unit>();
+  const named: Unit[] = [];
   const rest: string[] = [];
   for (const word of words) {
     const code = FULL_NAMES.get(word);
     const unit = UNIT_WORDS.get(word);
     if (code) {
+      named.push(NAMES[code][0]);
       subjects.push(subjectOf(code, CERTAINTY.named));
     } else if (unit) {
       units.add(unit);
@@ -166,6 +172,13 @@ export function nameCurrency(words: string[]): {
   for (const unit of unplaced) {
     const bare = BARE[unit] ?? { code: 'other', certainty: CERTAINTY.bare };
     const isStranger = unknown > 0 && bare.certainty !== CERTAINTY.named;
+    // "Euro / Dollar" is a cross rate.
+    if (
+      unit !== 'pound' &&
+      [...named, ...units].some(other => other !== unit && other !== 'pound')
+    ) {
+      subjects.push({ code: 'other', certainty: CERTAINTY.named });
+    }
     subjects.push(
       isStranger ? { code: 'other', certainty: CERTAINTY.stranger } : bare,
     );

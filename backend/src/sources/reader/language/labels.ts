@@ -41,7 +41,8 @@ const REWORDINGS: [RegExp, string][] = [
   [/oppositesell/g, 'buy'],
   // A converter and foreign exchange, not transfers and cash.
   [/تحويل (?:ال)?عمل(?:ه|ات)|النقد الاجنبي/g, 'currency'],
-  [/(?<!\p{L})(\p{L})[./] ?(?=\p{L}(?!\p{L}))/gu, '$1'],
+  // Initials, as in "U.A.E." and "T/T".
+  [/(?<!\p{L})(\p{L})[./ ] ?(?=\p{L}(?!\p{L}))/gu, '$1'],
 ];
 
 function wordsOf(folded: string): string[] {

@@ -21,6 +21,13 @@ export function isMisspelling(word: string, proper: string): boolean {
   );
 }
 
+/** The nearest of the proper words that the word could be a slip for. */
+export function nearest(word: string, propers: string[]): string | undefined {
+  return propers
+    .filter(proper => proper[0] === word[0] && isMisspelling(word, proper))
+    .sort((a, b) => leven(word, a) - leven(word, b))[0];
+}
+
 /** "US dollar" from "USDollar", and "buy rate" from "buy_rate" or "BuyRate". */
 export function spaceOut(identifier: string): string {
   return identifier

@@ -20,7 +20,7 @@ export type Token =
 export const BLANK_TOKEN: Token = { type: 'blank', amount: BLANK };
 
 const NOTHING =
-  /^(?:[-–—_*. ]+|n[/.]?a\.?|nil|null|غير متاح|غير متوفر|لا يوجد)$/;
+  /^(?:[-–—_*. ]+|- ?\/ ?-|n[/.]?a\.?|nil|null|غير متاح|غير متوفر|لا يوجد)$/;
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}';
 const ASIDES = [
   /\d{1,4}(?:\/\d\d?\/|-\d\d?-|\.\d\d?\.)\d{2,4}(?![\d.])/.source,
@@ -37,7 +37,8 @@ const HAS_WORDS = /[\p{L}$€£]/u;
 export function tokensOf(text: string): Token[] {
   const folded = foldText(text.normalize('NFKC'));
   if (NOTHING.test(folded)) {
-    return [BLANK_TOKEN];
+    // "- / -" stands for two prices.
+    return folded.split(/(?<=-) ?\//).map(() => BLANK_TOKEN);
   }
   const line = joinKarats(folded).replace(/(?<=\d)،(?=\d)/g, ',');
   const tokens: Token[] = [];
@@ -60,10 +61,14 @@ export function tokensOf(text: string): Token[] {
 }
 
 function labelsOf(words: string): Token[] {
-  return words
-    .split(/[|•]/)
-    .filter(part => HAS_WORDS.test(part))
-    .map(part => ({ type: 'label', label: labelOf(part) }));
+  return words.split(/[|•:]/).flatMap((part, at): Token[] => {
+    if (at > 0 && NOTHING.test(part.trim())) {
+      return [BLANK_TOKEN];
+    }
+    return HAS_WORDS.test(part)
+      ? [{ type: 'label', label: labelOf(part) }]
+      : [];
+  });
 }
 
 /** "48.1O" is a slip of the finger; "48.1EGP" is not. */

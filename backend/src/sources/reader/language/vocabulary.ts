@@ -2,7 +2,7 @@
 import { LRUCache } from 'lru-cache';
 import { KEY_NAME_WORDS, NAME_WORDS } from './currencyNames';
 import { GOLD_WORDS } from './goldNames';
-import { isMisspelling, stemOf, wordList } from './spelling';
+import { nearest, stemOf, wordList } from './spelling';
 
 const SENSES = {
   buy: 'buy buys buying bid purchase purchases purchasing شراء شرا يشتري نشتري مشتري',
@@ -15,7 +15,7 @@ const SENSES = {
     'cheque cheques check checks draft drafts tc card cards travellers travelers شيك شيكات بطاقات سياحية',
   /** Not today's exchange rate at all. */
   unrelated:
-    'previous prev old yesterday historical forward interest deposit deposits certificate certificates loan loans libor cross customs سابق سابقة أمس آجل آجلة فائدة عائد ودائع شهادات جمركي',
+    'previous prev old yesterday historical forward interest deposit deposits certificate certificates loan loans fund صندوق libor cross customs سابق سابقة أمس آجل آجلة فائدة عائد ودائع شهادات جمركي',
   /** A column of numbers that are not prices to deal at. */
   measure:
     'change chg diff difference variation spread margin high low min max open close limit fee fees commission percent percentage trend تغير تغيير فرق فجوة أعلى أدنى عمولة نسبة',
@@ -70,11 +70,7 @@ function splitCompound(word: string): string[] | undefined {
 const mended = new LRUCache<string, string[]>({
   max: 10_000,
   memoMethod: word =>
-    splitCompound(word) ?? [
-      WORTH_MENDING.find(
-        proper => proper[0] === word[0] && isMisspelling(word, proper),
-      ) ?? word,
-    ],
+    splitCompound(word) ?? [nearest(word, WORTH_MENDING) ?? word],
 });
 
 /** The known words that a folded word stands for, or else the word itself. */

@@ -45,7 +45,7 @@ export function captionsBetween(
     at > Math.max(after, before - FARTHEST_CAPTION);
     at--
   ) {
-    const { box, isLink } = sheet.pieces[at] as Piece;
+    const { box, isLink, text } = sheet.pieces[at] as Piece;
     const label = labelAt(sheet.pieces, at);
     const caption = captionAt(sheet, at);
     if (caption) {
@@ -65,8 +65,11 @@ export function captionsBetween(
     if (box.tag === 'h1' && label) {
       break;
     }
-    isPastOtherMatter ||= (label?.unknown ?? 0) > 2;
-    isPastTitle ||= /^h\d$/.test(box.tag);
+    isPastOtherMatter ||=
+      !!label &&
+      (label.unknown > 2 ||
+        (isLink && label.sides.length === 0 && !label.subject));
+    isPastTitle ||= /^h\d$/.test(box.tag) || /%|exchange|صرف/i.test(text);
   }
   return [];
 }

@@ -7,6 +7,8 @@ export interface Value {
   amount: Amount;
   box: Element;
   at: number;
+  /** Other words stand between it and the run's first number. */
+  isRemote: boolean;
 }
 
 /**
@@ -18,10 +20,7 @@ export function fitColumns(
   values: Value[],
 ): Value[] | undefined {
   const numbers = values.filter(value => value.type === 'number');
-  const cells = values.filter(
-    ({ type, box }) =>
-      type !== 'blank' || numbers.some(number => isAlike(number.box, box)),
-  );
+  const cells = cellsAmong(values);
   const [first, ...afterFirst] = numbers;
   const isFirstACount =
     first &&
@@ -52,6 +51,13 @@ export function fitColumns(
   );
 }
 
-function isAlike(a: Element, b: Element): boolean {
-  return a.tag === b.tag && a.attributes.class === b.attributes.class;
+/** Leaves out the empty boxes that are unlike those that hold numbers. */
+export function cellsAmong(values: Value[]): Value[] {
+  const styleOf = ({ box }: Value) => `${box.tag} ${box.attributes.class}`;
+  const styles = new Set(
+    values.filter(({ type }) => type === 'number').map(styleOf),
+  );
+  return values.filter(
+    value => value.type !== 'blank' || styles.has(styleOf(value)),
+  );
 }

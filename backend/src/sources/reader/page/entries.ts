@@ -1,4 +1,5 @@
 // Decides which currency each piece of the page belongs to.
+import type { Label } from '../language/labels';
 import { isUnitCount } from '../language/numbers';
 import {
   agreedSubject,
@@ -13,6 +14,8 @@ import { closest, type Element } from './markup';
 export interface Entry {
   /** Several where a line of names heads lines of prices. */
   subjects: Subject[];
+  /** It is a whole element, and not a stretch of one. */
+  isBoxed?: boolean;
   start: number;
   end: number;
 }
@@ -47,11 +50,7 @@ export function entriesOf(pieces: Piece[]): (Entry | undefined)[] {
     const clusters = homes.get(home) ?? [];
     homes.set(home, clusters);
     const last = clusters.at(-1);
-    if (
-      last &&
-      pricesIn(last.end, at) === 0 &&
-      belongs(pieces, last, subject, at)
-    ) {
+    if (last && pricesIn(last.end, at) === 0 && belongs(last, subject, at)) {
       last.names.push(subject);
       last.end = at + 1;
     } else {
@@ -80,16 +79,29 @@ export function entriesOf(pieces: Piece[]): (Entry | undefined)[] {
     const isOneCurrency =
       new Set(clusters.map(cluster => agreedSubject(cluster.names)?.code))
         .size === 1;
+    const { start, end } = home;
     if (
       isOneCurrency &&
-      home.end - home.start <= LONGEST_ENTRY &&
-      !owners.slice(home.start, home.end).some(Boolean)
+      end - start <= LONGEST_ENTRY &&
+      !owners.slice(start, end).some(Boolean)
     ) {
-      return [{ subjects: lineUp(names), start: home.start, end: home.end }];
+      return [{ subjects: lineUp(names), isBoxed: true, start, end }];
     }
     const namesFollow =
-      pricesIn(last.end, home.end) === 0 &&
-      pricesIn(Math.max(home.start, first.start - 2), first.start) > 0;
+      clusters.length > 1 &&
+      pieces
+        .slice(last.end, Math.min(end, last.end + 1))
+        .every(({ token }) => token.type === 'label') &&
+      pricesIn(last.end, end) === 0 &&
+      first.start - start <= LONGEST_ENTRY &&
+      pricesIn(start, first.start) > 0 &&
+      pieces
+        .slice(start, first.start)
+        .every(
+          (_, index) =>
+            !owners[start + index] &&
+            !isStrange(labelAt(pieces, start + index)),
+        );
     return clusters.map((cluster, index) => ({
       subjects: lineUp(cluster.names),
       ...(namesFollow
@@ -108,41 +120,48 @@ function nameAt(pieces: Piece[], at: number): Subject | undefined {
 }
 
 /** A different currency starts afresh unless it follows straight on. */
-function belongs(
-  pieces: Piece[],
-  cluster: Cluster,
-  subject: Subject,
-  at: number,
-) {
+function belongs(cluster: Cluster, subject: Subject, at: number) {
   const previous = cluster.names.at(-1);
-  const isRival =
-    previous?.code !== subject.code &&
-    previous?.certainty === subject.certainty;
-  return at - cluster.end <= (isRival ? 0 : 4);
+  if (previous?.code === subject.code && subject.code !== 'other') {
+    return at - cluster.end <= 4;
+  }
+  const isEitherVague =
+    Math.min(previous?.certainty ?? 0, subject.certainty) < CERTAINTY.stranger;
+  return at - cluster.end <= (isEitherVague ? 1 : 0);
 }
 
 function lineUp(names: Subject[]): Subject[] {
   const sure = names.some(name => name.certainty >= CERTAINTY.stranger)
     ? names.filter(name => name.certainty >= CERTAINTY.stranger)
     : surest(names);
-  const line = sure.filter((name, at) => name.code !== sure[at - 1]?.code);
+  const line = sure.filter(
+    (name, at) => name.code === 'other' || name.code !== sure[at - 1]?.code,
+  );
   const agreed = agreedSubject(names);
   return agreed && agreed.code !== 'other' && line.length < 3 ? [agreed] : line;
 }
 
-/** After its values, unknown words may be a currency that we do not know. */
+function isStrange(label: Label | undefined): boolean {
+  return !!label && label.unknown > 0 && label.sides.length === 0;
+}
+
+/**
+ * After its values, unknown words may be a currency that we do not know. Many
+ * of them before its values show that the name was only a mention.
+ */
 function endOf(pieces: Piece[], cluster: Cluster, limit: number): number {
   const end = Math.min(
     limit,
     cluster.end + LONGEST_ENTRY * cluster.names.length,
   );
-  let hasValues = false;
+  let values = 0;
+  let strangers = 0;
   for (let at = cluster.end; at < end; at++) {
     const label = labelAt(pieces, at);
-    if (hasValues && label && label.unknown > 0 && label.sides.length === 0) {
+    if (isStrange(label) && (values > 1 || ++strangers > 2)) {
       return at;
     }
-    hasValues ||= pieces[at]?.token.type === 'number';
+    values += label ? 0 : pieces[at]?.token.type === 'number' ? 2 : 1;
   }
   return end;
 }

@@ -15,6 +15,8 @@ export interface Header {
   columns?: Heading[];
   /** Labels only the values that come next. */
   lead: Heading[];
+  /** Went into columns of prices, and so are no caption. */
+  spent: Heading[];
 }
 
 const MOST_HEADINGS = 16;
@@ -39,14 +41,15 @@ export function headerOf(all: Heading[]): Header {
       const columns = columnsOf(headings.slice(from, to));
       if (columns) {
         const before = headings.slice(Math.max(0, from - 1), from);
-        return {
-          columns,
-          lead: [...before.filter(isKind), ...headings.slice(to)],
-        };
+        const lead = [...before.filter(isKind), ...headings.slice(to)];
+        const spent = columns.some(({ side }) => side)
+          ? headings.slice(from, to)
+          : [];
+        return { columns, lead, spent };
       }
     }
   }
-  return { lead: headings.slice(-2) };
+  return { lead: headings.slice(-2), spent: [] };
 }
 
 function isKind(heading: Heading): boolean {

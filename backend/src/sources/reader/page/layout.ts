@@ -6,18 +6,15 @@ import { checkLimit } from '../limits';
 import type { Element } from './markup';
 import { labelOfPicture } from './pictures';
 
-interface Setting {
-  /** Hidden, or in the page's margins. */
-  isMinor: boolean;
-  isLink: boolean;
-}
-
-export interface Piece extends Setting {
+export interface Piece {
   token: Token;
   /** The cell, line or link that it is in. */
   box: Element;
   /** All of that box's run of text. */
   text: string;
+  /** Hidden, or in the page's margins. */
+  isMinor: boolean;
+  isLink: boolean;
 }
 
 const tags = (names: string) => new Set(names.split(' '));
@@ -25,9 +22,12 @@ const UNSEEN = tags('script style title select textarea svg del s strike');
 const INLINE = tags(
   'span b i u em strong font small big sup sub bdi bdo abbr nobr mark code ins o:p img br wbr input',
 );
-const LINKS = tags('a button nav');
+const LINKS = tags('a button');
+/** A link with more pieces is a whole card, or was never closed. */
+const LONGEST_LINK = 3;
 const MARGINS = tags('header footer nav aside marquee template');
-const MARGIN_CLASS = /ticker|marquee/i;
+const MINOR_CLASS =
+  /ticker|marquee|^(?!.*(?:md|lg)[:-]).*(?<!\S)(?:hidden|hide|d-none)(?!\S)/i;
 const HIDDEN_STYLE = /display\s*:\s*none/i;
 
 export function labelAt(pieces: Piece[], at: number): Label | undefined {
@@ -41,19 +41,22 @@ export function layOut(root: Element): Piece[] {
   let numbers = 0;
   let text = '';
 
-  function add(token: Token, box: Element, setting: Setting): void {
-    checkLimit('pieces', pieces.push({ token, box, text, ...setting }));
+  function add(token: Token, box: Element, isMinor: boolean): void {
+    checkLimit(
+      'pieces',
+      pieces.push({ token, box, text, isMinor, isLink: false }),
+    );
     numbers += token.type === 'number' ? 1 : 0;
   }
 
-  function endRun(box: Element, setting: Setting): void {
+  function endRun(box: Element, isMinor: boolean): void {
     if (text.trim() !== '') {
-      tokensOf(text).forEach(token => add(token, box, setting));
+      tokensOf(text).forEach(token => add(token, box, isMinor));
     }
     text = '';
   }
 
-  function visitChildren(parent: Element, box: Element, setting: Setting) {
+  function visitChildren(parent: Element, box: Element, isMinor: boolean) {
     const isRow = isRowOfCells(parent);
     for (const child of parent.children) {
       if (typeof child === 'string') {
@@ -65,7 +68,7 @@ export function layOut(root: Element): Piece[] {
       }
       const picture = labelOfPicture(child);
       if (picture) {
-        add({ type: 'label', label: picture }, box, setting);
+        add({ type: 'label', label: picture }, box, isMinor);
       }
       if (child.tag === 'br') {
         text += ' ';
@@ -76,40 +79,40 @@ export function layOut(root: Element): Piece[] {
         isHidden(child) ||
         (isRow && child.tag !== 'img')
       ) {
-        endRun(box, setting);
-        visitBox(child, setting);
+        endRun(box, isMinor);
+        visitBox(child, isMinor);
       } else {
-        visitChildren(child, box, setting);
+        visitChildren(child, box, isMinor);
       }
     }
   }
 
-  function visitBox(box: Element, outer: Setting): void {
+  function visitBox(box: Element, isInMinor: boolean): void {
     const hidden = isHidden(box);
-    const setting = {
-      isMinor:
-        outer.isMinor ||
-        hidden ||
-        MARGINS.has(box.tag) ||
-        MARGIN_CLASS.test(box.attributes.class ?? ''),
-      isLink: outer.isLink || LINKS.has(box.tag),
-    };
+    const isMinor =
+      isInMinor ||
+      hidden ||
+      MARGINS.has(box.tag) ||
+      MINOR_CLASS.test(box.attributes.class ?? '');
     const numbersBefore = numbers;
     box.start = pieces.length;
-    visitChildren(box, box, setting);
-    endRun(box, setting);
+    visitChildren(box, box, isMinor);
+    endRun(box, isMinor);
     if (hidden && numbers - numbersBefore < 2) {
       // A closed tab holds prices of its own. A hidden cell is only in the way.
       pieces.length = box.start;
       numbers = numbersBefore;
       box.children = [];
     } else if (pieces.length === box.start && box.tag !== 'hr') {
-      add(BLANK_TOKEN, box, setting);
+      add(BLANK_TOKEN, box, isMinor);
     }
     box.end = pieces.length;
+    if (LINKS.has(box.tag) && box.end - box.start <= LONGEST_LINK) {
+      pieces.slice(box.start).forEach(piece => (piece.isLink = true));
+    }
   }
 
-  visitBox(root, { isMinor: false, isLink: false });
+  visitBox(root, false);
   return pieces;
 }
 

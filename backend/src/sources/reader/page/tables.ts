@@ -46,7 +46,6 @@ export function readTables(sheet: Sheet, elements: Element[]): void {
           ? [row]
           : [...header, row].slice(-TALLEST_HEADER);
         isBelowHeader = false;
-        row.forEach(cell => addPieces(sheet.headings, cell));
       } else if (header.length > 0 && row.length > 1) {
         isBelowHeader ||= row.some(isValue);
         readRow(sheet, row, header.flat());
@@ -59,16 +58,22 @@ function cellOf({ pieces }: Sheet, cell: GridCell): Cell {
   const own = pieces.slice(cell.element.start, cell.element.end);
   const tokens = own.map(piece => piece.token);
   const labels = tokens.flatMap(t => (t.type === 'label' ? [t.label] : []));
+  const sides = [...new Set(labels.flatMap(label => label.sides))];
+  const isLink = own.some(piece => piece.isLink);
   return {
     ...cell,
     labels,
     numbers: tokens.flatMap(t => (t.type === 'number' ? [t.amount] : [])),
     subject: agreedSubject(labels.flatMap(label => label.subject ?? [])),
-    sides: [...new Set(labels.flatMap(label => label.sides))],
-    kind: labels.map(kindOf).find(Boolean),
+    sides,
+    // A link that says "Transfer" leads elsewhere, unless it sorts a column.
+    kind:
+      isLink && sides.length === 0
+        ? undefined
+        : labels.map(kindOf).find(Boolean),
     role: labels.find(label => label.role)?.role,
     isEmpty: tokens.every(token => token.type === 'blank'),
-    isLink: own.some(piece => piece.isLink),
+    isLink,
   };
 }
 
@@ -105,16 +110,23 @@ function readRow(sheet: Sheet, row: Cell[], header: Cell[]): void {
   const figures = linesUp(row, header) ? figuresOf(row, above) : undefined;
   if (figures && figures.length > 0 && isPaired(figures)) {
     sheet.figures.push(...figures);
-    for (const cell of row) {
-      addPieces(sheet.settled, cell);
-      addPieces(sheet.headings, cell);
-    }
+    row.forEach(cell => addPieces(sheet.settled, cell));
+    [...header, ...row].forEach(cell => addPieces(sheet.headings, cell));
     return;
   }
-  // A cell with a buy and a sell of its own still takes its column's kind.
+  // The row still takes its columns' kinds, where a slip could not change them.
+  const kindOver = (cell: Cell) => above(cell).find(({ kind }) => kind)?.kind;
+  const kinds = new Set(
+    header.filter(cell => cell.sides.length > 0).map(kindOver),
+  );
   for (const cell of row) {
-    const kind = above(cell).find(heading => heading.kind)?.kind;
-    if (kind && cell.sides.length === 2 && widthOf(row) === widthOf(header)) {
+    const isWholePair =
+      cell.sides.length === 2 && widthOf(row) === widthOf(header);
+    const kind = isWholePair
+      ? kindOver(cell)
+      : kinds.size === 1 && [...kinds][0];
+    if (kind) {
+      header.forEach(heading => addPieces(sheet.headings, heading));
       for (let at = cell.element.start; at < cell.element.end; at++) {
         sheet.columnKinds.set(at, kind);
       }
@@ -130,7 +142,8 @@ function linesUp(row: Cell[], header: Cell[]): boolean {
   const priceHeadings = header.filter(cell => cell.sides.length > 0);
   return (
     widthOf(row.filter(isValue)) <= widthOf(header) &&
-    widthOf(priceHeadings) <= widthOf(row) &&
+    widthOf(priceHeadings.length > 0 ? priceHeadings : header) <=
+      widthOf(row) &&
     // "Buy" over a currency's name shows that the headings have slipped.
     !row.some(
       cell =>
@@ -214,6 +227,12 @@ function rowSubject(row: Cell[], cell: Cell): Subject | undefined {
     }
   });
   const whole = named(row);
+  if (
+    whole?.code === 'EGP' &&
+    row.some(c => c.labels.some(label => label.unknown > 0))
+  ) {
+    return undefined;
+  }
   if (runs.length < 2 || whole?.code !== 'other') {
     return whole;
   }

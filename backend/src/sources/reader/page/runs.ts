@@ -1,0 +1,112 @@
+// Cuts a page into runs of values, each with the headings that came before it.
+import { onlySide } from '../language/labels';
+import type { Value } from './columns';
+import { entriesOf, type Entry } from './entries';
+import { headingsOf, type Heading } from './headings';
+import { labelAt, type Piece } from './layout';
+import { closest, holds } from './markup';
+
+export interface Run {
+  entry: Entry | undefined;
+  headings: Heading[];
+  values: Value[];
+  /** So much other text came first that earlier headings no longer hold. */
+  isAfterGap: boolean;
+}
+
+/** In labels that belong to no entry and head nothing. */
+const LONGEST_GAP = 6;
+
+export function runsOf(pieces: Piece[]): Run[] {
+  const entries = entriesOf(pieces);
+  const runs: Run[] = [];
+  let headings: Heading[] = [];
+  let values: Value[] = [];
+  let entry: Entry | undefined;
+  let hasNumber = false;
+  let isRemote = false;
+  let gap = 0;
+  let sinceHeading = 0;
+
+  function endRun(): void {
+    // Blanks alone are values in an entry, but not in the midst of a header.
+    if (hasNumber || (entry && values.length > 0 && headings.length < 2)) {
+      runs.push({ entry, headings, values, isAfterGap: gap > LONGEST_GAP });
+      headings = [];
+      gap = 0;
+    }
+    values = [];
+    hasNumber = isRemote = false;
+  }
+
+  for (const at of readingOrder(pieces, entries)) {
+    const { token, box, isLink } = pieces[at] as Piece;
+    if (entries[at] !== entry) {
+      endRun();
+      // A card's last labels, such as a button's, end with it.
+      headings = entry?.isBoxed ? [] : headings;
+      entry = entries[at];
+    }
+    if (token.type !== 'label') {
+      values.push({ ...token, box, at, isRemote });
+      hasNumber ||= token.type === 'number';
+      continue;
+    }
+    const own = headingsOf(token.label, at).filter(h => h.side || !isLink);
+    if (own.length > 0) {
+      endRun();
+      addHeadings(pieces, headings, own);
+      sinceHeading = 0;
+    } else if (!entry) {
+      gap++;
+      headings = ++sinceHeading > LONGEST_GAP ? [] : headings;
+    } else if (hasNumber) {
+      isRemote ||= token.label.unknown > 0;
+    } else if (token.label.subject && token.label.subject.code !== 'EGP') {
+      // An empty box before the name is a flag, not a price.
+      values = [];
+    }
+  }
+  endRun();
+  return runs;
+}
+
+/** "Cash" over "Buy", or "Buy" over "شراء", in one box is one heading. */
+function addHeadings(pieces: Piece[], headings: Heading[], own: Heading[]) {
+  const last = headings.at(-1);
+  const [next] = own;
+  if (last && next && own.length === 1 && !last.role && !next.role) {
+    const box = closest(pieces[next.at]?.box, each => holds(each, last.at));
+    const agrees = (key: 'side' | 'kind') =>
+      !last[key] || !next[key] || last[key] === next[key];
+    if (box && box.end - box.start === 2 && agrees('side') && agrees('kind')) {
+      last.side ??= next.side;
+      last.kind ??= next.kind;
+      return;
+    }
+  }
+  headings.push(...own);
+}
+
+/** Puts labels first in an entry that reads "48.10 Buy, 48.20 Sell". */
+function readingOrder(
+  pieces: Piece[],
+  entries: (Entry | undefined)[],
+): number[] {
+  const order = [...pieces.keys()];
+  for (const entry of new Set(entries)) {
+    const marks = order
+      .slice(entry?.start ?? 0, entry?.end ?? 0)
+      .filter(
+        at =>
+          pieces[at]?.token.type === 'number' || onlySide(labelAt(pieces, at)),
+      );
+    const isLabelLast =
+      marks.length % 2 === 0 &&
+      marks.every((at, index) => (index % 2 === 1) === !!labelAt(pieces, at));
+    if (isLabelLast) {
+      marks.forEach((at, index) => (order[at] = marks[index ^ 1] as number));
+    }
+  }
+  return order;
+}
