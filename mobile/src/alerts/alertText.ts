@@ -14,7 +14,7 @@ import { dotted, isolateLtr } from '../utils/bidi';
 import { priceText } from '../utils/priceText';
 import { momentText } from '../utils/timeText';
 
-export interface AlertText {
+interface AlertText {
   title: string;
   lines: string[];
 }

@@ -13,7 +13,7 @@ interface SavedPrefs extends NotificationPrefs {
 export type AlertPrefs = Omit<SavedPrefs, 'updatedAt'>;
 
 /** Null until the first save. */
-export type AlertsState = SavedPrefs | null;
+type AlertsState = SavedPrefs | null;
 
 const UNSAVED: AlertPrefs = { ...DEFAULT_ALERT_CHOICES, instant: false };
 

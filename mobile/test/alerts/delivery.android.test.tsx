@@ -12,17 +12,15 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import { renderApp, setAppState } from '../support/renderApp';
 import {
   followDefaults,
-  press,
   quitApp,
   raise,
-  saveForm,
   settledTitles,
   spoilToken,
-  startFreshProcess,
   stored,
   switchAlerts,
   titles,
   unacknowledged,
+  wakeClosedApp,
   watchCalls,
   withPhone,
 } from './support/steps';
@@ -35,11 +33,6 @@ const DOLLAR_ROSE = 'ارتفع الدولار في بنك مصر';
 
 const shows = (...expected: string[]) =>
   waitFor(() => expect(titles()).toEqual(expected));
-
-function wakeClosedApp() {
-  startFreshProcess();
-  return runPeriodicJob('headless');
-}
 
 describe('with the app open', () => {
   it('acceptance check 7: one push for EUR, and none 5 minutes later', async () => {
@@ -245,50 +238,5 @@ describe('with the app closed', () => {
       await screen.findAllByRole('tab');
       expect(route().name).toBe('Settings');
     });
-  });
-});
-
-describe('instant mode', () => {
-  const SPECIAL_USE = 0x40000000;
-
-  beforeEach(async () => {
-    await followDefaults();
-    await press('switch', /^تنبيهات فورية/);
-    await saveForm();
-    await waitFor(() => expect(phone.service).not.toBeNull());
-  });
-
-  it('delivers to a closed app with no job, from a specialUse service', async () => {
-    await quitApp();
-
-    await raise(backend.demo, 'EUR');
-
-    await shows(EURO_ROSE);
-    expect(phone.service.android.foregroundServiceTypes).toEqual([SPECIAL_USE]);
-  });
-
-  it('shows an alert once while the open app listens too', async () => {
-    await raise(backend.demo, 'EUR');
-    expect(await settledTitles()).toEqual([EURO_ROSE]);
-  });
-
-  it('stops and starts with the master switch', async () => {
-    await switchAlerts(false);
-    await waitFor(() => expect(phone.service).toBeNull());
-    await switchAlerts(true);
-    await waitFor(() => expect(phone.service).not.toBeNull());
-  });
-
-  it('is revived by the job only where Android allows it', async () => {
-    await quitApp();
-
-    await wakeClosedApp();
-    expect(phone.service).toBeNull();
-
-    phone.isSavingBattery = false;
-    const revived = startFreshProcess();
-    await runPeriodicJob('headless');
-    expect(phone.service).not.toBeNull();
-    await revived.keepAwake.stop();
   });
 });

@@ -1,5 +1,11 @@
 // What a user does with alerts on a phone, against a real backend.
-import { endProcess, notifeeNative, phone, resetPhone } from './phone';
+import {
+  endProcess,
+  notifeeNative,
+  phone,
+  resetPhone,
+  runPeriodicJob,
+} from './phone';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { http } from '../../../src/api/client';
@@ -47,6 +53,11 @@ export function startFreshProcess() {
   });
   tasks.registerBackgroundTasks();
   return notifierModule;
+}
+
+export function wakeClosedApp() {
+  startFreshProcess();
+  return runPeriodicJob('headless');
 }
 
 export async function press(role: string, name: string | RegExp) {

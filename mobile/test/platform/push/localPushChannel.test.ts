@@ -1,4 +1,5 @@
 import { phone, resetPhone } from '../../alerts/support/phone';
+import { createLocalPushChannel as mockChannel } from '../../../src/platform/push/localPushChannel';
 import { startAlerts } from '../../../src/app/startAlerts';
 import { saveAlertPrefs } from '../../../src/alerts/savePrefs';
 import { pushChannel } from '../../../src/platform/push';
@@ -6,8 +7,7 @@ import { createAppStore } from '../../../src/store';
 import { anAlert } from '../../alerts/support/anAlert';
 
 jest.mock('../../../src/platform/push', () => ({
-  pushChannel:
-    require('../../../src/platform/push/localPushChannel').createLocalPushChannel(),
+  pushChannel: mockChannel(),
 }));
 
 let store;
