@@ -5,6 +5,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { followReducedMotion } from '../platform/reducedMotion';
 import type { AppStore } from '../store';
 import { restoreStore } from '../store/restoreStore';
 import { palette } from '../theme';
@@ -23,6 +24,8 @@ interface Props {
 /** Draws nothing until the store is restored, so no default ever flashes. */
 export default function Providers({ children }: Props) {
   const [store, setStore] = useState<AppStore>();
+
+  useEffect(followReducedMotion, []);
 
   useEffect(() => {
     restoreStore().then(setStore);

@@ -26,9 +26,9 @@ export default function BottomTabs() {
         focus: () => store.dispatch(tabOpened(route.name)),
       })}
     >
-      <Tabs.Screen name="Currencies" component={CurrencyListScreen} />
-      <Tabs.Screen name="Gold" component={GoldScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="Currencies" getComponent={() => CurrencyListScreen} />
+      <Tabs.Screen name="Gold" getComponent={() => GoldScreen} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>
   );
 }

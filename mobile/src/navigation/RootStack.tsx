@@ -24,6 +24,7 @@ const theme = {
   },
 };
 
+// `getComponent` leaves a screen's code unloaded until it is opened.
 export default function RootStack() {
   return (
     <NavigationContainer
@@ -37,21 +38,24 @@ export default function RootStack() {
         <Stack.Screen name="Tabs" component={BottomTabs} />
         <Stack.Screen
           name="BankRates"
-          component={BankRatesScreen}
+          getComponent={() => BankRatesScreen}
           getId={({ params }) => params.currency}
         />
         <Stack.Screen
           name="RateChart"
-          component={RateChartScreen}
+          getComponent={() => RateChartScreen}
           // A swipe that goes back from anywhere would take over the drag.
           options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen
           name="NotificationSettings"
-          component={NotificationSettingsScreen}
+          getComponent={() => NotificationSettingsScreen}
         />
-        <Stack.Screen name="Subscription" component={SubscriptionScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen
+          name="Subscription"
+          getComponent={() => SubscriptionScreen}
+        />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

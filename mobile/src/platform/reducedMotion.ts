@@ -7,8 +7,14 @@ function remember(value: boolean) {
   reduced = value;
 }
 
-AccessibilityInfo.isReduceMotionEnabled().then(remember, () => {});
-AccessibilityInfo.addEventListener('reduceMotionChanged', remember);
+export function followReducedMotion(): () => void {
+  AccessibilityInfo.isReduceMotionEnabled().then(remember, () => {});
+  const subscription = AccessibilityInfo.addEventListener(
+    'reduceMotionChanged',
+    remember,
+  );
+  return () => subscription.remove();
+}
 
 export function prefersReducedMotion(): boolean {
   return reduced;

@@ -56,11 +56,11 @@ export function selectBankRow(
     isBestBuy: best.buy.includes(bankId),
     isBestSell: best.sell.includes(bankId),
     note: dotted(
+      currencyOf(currency).unit === 100 && t('prices.perHundredYen'),
       stale && t('prices.stale'),
       bankOf(bankId).isCentral && t('rates.reference'),
       quote.kind === 'transfer' && t('prices.transfer'),
       momentText(changedAtOf(quote), now),
-      currencyOf(currency).unit === 100 && t('prices.perHundredYen'),
     ),
   };
 }

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import AppText from './AppText';
@@ -17,7 +17,7 @@ interface Props extends Omit<ComponentProps<typeof Tappable>, 'children'> {
 }
 
 /** A badge, and a name over a secondary line. A button if given `onPress`. */
-export default function ListRow({
+function ListRow({
   title,
   subtitle,
   badge,
@@ -52,6 +52,8 @@ export default function ListRow({
     </View>
   );
 }
+
+export default memo(ListRow);
 
 const styles = StyleSheet.create({
   row: {

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
+import { useTextScale } from '../../platform/textScale';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/syncSlice';
-import { GUTTER, space } from '../../theme';
+import { GUTTER, LARGE_TEXT, space } from '../../theme';
 import { useLastUpdatedText } from '../prices/useLastUpdatedText';
 import { useRefresh } from '../prices/useRefresh';
 import Notice from './Notice';
@@ -13,6 +14,8 @@ export default function SyncNotices() {
   const isOnline = useAppSelector(selectIsOnline);
   const time = useLastUpdatedText();
   const { refreshing, refresh } = useRefresh();
+  // The notices never scroll away, and the header refreshes too.
+  const hasRoom = useTextScale() <= LARGE_TEXT;
 
   if (isOnline && !isDemo) {
     return null;
@@ -29,7 +32,7 @@ export default function SyncNotices() {
               : t('common.offlineWithoutPrices')
           }
           action={
-            time
+            time && hasRoom
               ? { label: t('common.retry'), onPress: refresh, busy: refreshing }
               : undefined
           }

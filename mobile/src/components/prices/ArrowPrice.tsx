@@ -1,13 +1,14 @@
 import { directionOf, type Side, type SidePrice } from '@rates/contract';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { t } from '../../i18n';
+// Read directly: a list draws dozens of prices, and `t` took a tenth of that.
+import { prices as words } from '../../i18n/ar/prices';
 import { palette, radius, space } from '../../theme';
 import { moveText, priceText } from '../../utils/priceText';
 import AppText from '../common/AppText';
 import { usePriceFlash } from './usePriceFlash';
 
 // Glyphs of the bundled font: they grow with the text and cost no drawing.
-const ARROWS = { up: '↑', down: '↓' };
+const ARROWS = { up: ' ↑', down: ' ↓' };
 
 interface Props {
   /** Whose price it is, such as "cib USD". */
@@ -47,11 +48,11 @@ export default function ArrowPrice({
   const moveTone = stale || direction === 'flat' ? 'secondary' : direction;
   const priceTone = stale ? 'secondary' : best ? 'gold' : 'text';
   const spoken = [
-    `${t(`prices.side.${side}`)} ${price}`,
+    `${words.side[side]} ${price}`,
     direction !== 'flat' &&
-      t(`prices.moved.${direction}`, { move: priceText(Math.abs(move)) }),
-    best && t('prices.best'),
-    total && t('prices.total', { total }),
+      `${words.moved[direction]} ${priceText(Math.abs(move))}`,
+    best && words.best,
+    total && `${words.totalInPounds} ${total}`,
   ];
   // Beside a total, a move per unit would mislead; the rate says more.
   const note = total ? price : showMove && move !== 0 && moveText(move);
@@ -68,29 +69,23 @@ export default function ArrowPrice({
           {heading}
         </AppText>
       ) : null}
-      <View style={styles.line}>
-        <AppText variant={variant} tone={priceTone} style={styles.figure}>
-          {total ?? price}
-        </AppText>
+      <AppText variant={variant} tone={priceTone}>
+        {total ?? price}
         {direction !== 'flat' && (
-          <AppText variant="price" tone={moveTone}>
+          <AppText variant={variant} tone={moveTone}>
             {ARROWS[direction]}
           </AppText>
         )}
-      </View>
+      </AppText>
       {(best || note) && (
-        <View style={styles.line}>
+        <AppText variant="caption" tone={total ? 'secondary' : moveTone}>
           {best && (
             <AppText variant="caption" tone="gold" strong>
-              {t('prices.best')}
+              {`${words.best} `}
             </AppText>
           )}
-          {note && (
-            <AppText variant="caption" tone={total ? 'secondary' : moveTone}>
-              {note}
-            </AppText>
-          )}
-        </View>
+          {note}
+        </AppText>
       )}
     </View>
   );
@@ -100,11 +95,4 @@ const styles = StyleSheet.create({
   cell: { paddingHorizontal: space.xs, borderRadius: radius.sm },
   up: { backgroundColor: palette.upTint },
   down: { backgroundColor: palette.downTint },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 3,
-  },
-  figure: { maxWidth: '100%' },
 });

@@ -13,10 +13,10 @@ export interface QuoteLayout {
 
 // Widths in the price font at the default text size.
 const DIGIT = 9;
-const SEPARATOR = 4.5;
-const ARROW = 16;
+const SEPARATOR = 5;
+const ARROW = 18;
 const NARROWEST_NAME = 84;
-const NARROWEST_COLUMN = 90;
+const NARROWEST_COLUMN = 94;
 
 const CARD_EDGES = 2 * (GUTTER + space.md + 1);
 

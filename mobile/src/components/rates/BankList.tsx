@@ -14,6 +14,7 @@ import { selectBankOrder } from '../../rates/bankList';
 import { useAppSelector } from '../../store/hooks';
 import { space } from '../../theme';
 import { searchBanks } from '../../utils/search';
+import { usePainted } from '../../utils/usePainted';
 import Divider from '../common/Divider';
 import PullToRefresh from '../prices/PullToRefresh';
 import type { QuoteLayout } from '../prices/useQuoteLayout';
@@ -36,6 +37,9 @@ const STAY_IN_PLACE = { disabled: true };
 // A screenful in one pass, where the default draws two rows at a time.
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
+// Each row drawn off screen is drawn again by each sort and keystroke.
+const DRAW_DISTANCE = 100;
+
 const keyOf = (bankId: BankId) => bankId;
 
 export default function BankList({
@@ -48,6 +52,7 @@ export default function BankList({
   onOpenChart,
 }: Props) {
   const list = useRef<FlashListRef<BankId>>(null);
+  const painted = usePainted();
   const sort = useAppSelector(
     ({ uiPrefs }) => uiPrefs.sortKey + uiPrefs.sortDir,
   );
@@ -100,9 +105,11 @@ export default function BankList({
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={header}
         ListEmptyComponent={nothingFound}
+        ListEmptyComponentStyle={styles.empty}
         refreshControl={<PullToRefresh />}
         maintainVisibleContentPosition={STAY_IN_PLACE}
         overrideProps={FIRST_DRAW}
+        drawDistance={painted ? DRAW_DISTANCE : 0}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -113,5 +120,6 @@ export default function BankList({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, marginHorizontal: -space.md },
+  empty: { paddingVertical: space.md },
   content: { paddingHorizontal: space.md },
 });

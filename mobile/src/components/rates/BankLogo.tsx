@@ -1,11 +1,13 @@
 import { bankOf, logoPath, type BankId } from '@rates/contract';
 import { Image } from 'expo-image';
-import { memo, useEffect, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'react-redux';
 import { serverUrl } from '../../api/client';
-import { useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store';
 import { selectIsOnline } from '../../store/syncSlice';
 import { palette } from '../../theme';
+import { usePainted } from '../../utils/usePainted';
 import Badge from '../common/Badge';
 
 interface Props {
@@ -15,42 +17,42 @@ interface Props {
 // Logos that the server lacks are not asked for again until the next launch.
 const missing = new Set<BankId>();
 
-/** The bank's initials, covered by its logo once that has loaded. */
-function BankLogo({ bankId }: Props) {
-  const isOnline = useAppSelector(selectIsOnline);
-  const [wanted, setWanted] = useState<BankId>();
-  const [loaded, setLoaded] = useState<BankId>();
-
-  // Prices are painted first.
-  useEffect(() => {
-    if (!missing.has(bankId)) {
-      const frame = requestAnimationFrame(() => setWanted(bankId));
-      return () => cancelAnimationFrame(frame);
-    }
-  }, [bankId]);
+/** The bank's initials, and its logo once that has loaded. */
+function Logo({ bankId }: Props) {
+  const store = useStore<RootState>();
+  const painted = usePainted();
+  const [status, setStatus] = useState(
+    missing.has(bankId) ? 'failed' : 'waiting',
+  );
+  const loaded = status === 'loaded';
 
   function giveUp() {
-    if (isOnline) {
+    if (selectIsOnline(store.getState())) {
       missing.add(bankId);
     }
-    setWanted(undefined);
+    setStatus('failed');
   }
 
   return (
-    <Badge text={loaded === bankId ? undefined : bankOf(bankId).initials}>
-      {wanted === bankId && (
+    <Badge text={loaded ? undefined : bankOf(bankId).initials}>
+      {painted && status !== 'failed' && (
         <Image
           source={{ uri: serverUrl(logoPath(bankId)) }}
           alt=""
           contentFit="contain"
           cachePolicy="memory-disk"
-          onLoad={() => setLoaded(bankId)}
+          onLoad={() => setStatus('loaded')}
           onError={giveUp}
-          style={[styles.logo, loaded === bankId && styles.loaded]}
+          style={[styles.logo, loaded && styles.loaded]}
         />
       )}
     </Badge>
   );
+}
+
+/** The key keeps a recycled row from showing its last bank's logo. */
+function BankLogo({ bankId }: Props) {
+  return <Logo key={bankId} bankId={bankId} />;
 }
 
 export default memo(BankLogo);

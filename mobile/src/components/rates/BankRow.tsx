@@ -5,7 +5,7 @@ import {
   type CurrencyCode,
   type SidePrice,
 } from '@rates/contract';
-import { memo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { rates } from '../../i18n/ar/rates';
 import { totalText } from '../../rates/amount';
@@ -40,6 +40,12 @@ function BankRow({
     state => selectBankRow(state, bankId, currency),
     shallowEqual,
   );
+  // Kept, so that a new price or amount leaves the name's side alone.
+  const badge = useMemo(() => <BankLogo bankId={bankId} />, [bankId]);
+  const openChart = useCallback(
+    () => onOpenChart(bankId),
+    [bankId, onOpenChart],
+  );
   const total = (thousandths: number, { price }: SidePrice) =>
     totalText(thousandths, price, currencyOf(currency).unit);
 
@@ -47,7 +53,7 @@ function BankRow({
     <QuoteRow
       testID={`bank-${bankId}`}
       subject={`${bankId} ${currency}`}
-      badge={<BankLogo bankId={bankId} />}
+      badge={badge}
       title={bankOf(bankId).nameAr}
       layout={layout}
       {...(row && {
@@ -61,7 +67,7 @@ function BankRow({
           ? { buy: total(amount, row.buy), sell: total(amount, row.sell) }
           : undefined,
         details: { open: detailsOpen, onToggle: () => onToggleDetails(bankId) },
-        onPress: () => onOpenChart(bankId),
+        onPress: openChart,
       })}
     />
   );

@@ -1,7 +1,7 @@
 export const prices = {
   side: { buy: 'شراء', sell: 'بيع' },
-  moved: { up: 'ارتفع {{move}}', down: 'انخفض {{move}}' },
-  total: 'الإجمالي {{total}} جنيه',
+  moved: { up: 'ارتفع', down: 'انخفض' },
+  totalInPounds: 'الإجمالي بالجنيه',
   best: 'الأفضل',
   stale: 'سعر قديم',
   transfer: 'سعر تحويل',

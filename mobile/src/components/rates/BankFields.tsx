@@ -1,14 +1,12 @@
-import { SIDES, type CurrencyCode } from '@rates/contract';
+import type { CurrencyCode } from '@rates/contract';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { useTextScale } from '../../platform/textScale';
 import type { AmountReading } from '../../rates/amount';
-import type { SortOrder } from '../../store/uiPrefsSlice';
 import { space } from '../../theme';
 import AppText from '../common/AppText';
 import SearchField from '../common/SearchField';
 import TextField from '../common/TextField';
-import TextTabs from '../common/TextTabs';
 
 interface Props {
   currency: CurrencyCode;
@@ -17,18 +15,9 @@ interface Props {
   typedAmount: string;
   reading: AmountReading;
   onAmountChange(typed: string): void;
-  sort: SortOrder;
-  onSortChange(sort: SortOrder): void;
 }
 
 const NARROWEST_FIELD = 140;
-
-const SORTS = SIDES.flatMap(sortKey =>
-  (['desc', 'asc'] as const).map(sortDir => ({
-    value: { sortKey, sortDir },
-    label: t(`rates.sort.${sortKey}.${sortDir}`),
-  })),
-);
 
 function problemWith(reading: AmountReading): string | null {
   switch (reading.kind) {
@@ -42,28 +31,18 @@ function problemWith(reading: AmountReading): string | null {
   }
 }
 
-export default function BankFilters({
+export default function BankFields({
   currency,
   query,
   onQueryChange,
   typedAmount,
   reading,
   onAmountChange,
-  sort,
-  onSortChange,
 }: Props) {
-  const field = {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: NARROWEST_FIELD * useTextScale(),
-  };
+  const field = [styles.field, { flexBasis: NARROWEST_FIELD * useTextScale() }];
   const problem = problemWith(reading);
-  const chosen = SORTS.find(
-    ({ value }) =>
-      value.sortKey === sort.sortKey && value.sortDir === sort.sortDir,
-  );
   return (
-    <View style={styles.filters}>
+    <>
       <View style={styles.fields}>
         <View style={field}>
           <SearchField
@@ -88,17 +67,11 @@ export default function BankFilters({
           {problem}
         </AppText>
       )}
-      <TextTabs
-        label={t('rates.sort.label')}
-        options={SORTS}
-        value={chosen?.value ?? sort}
-        onChange={onSortChange}
-      />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: space.xs, paddingBottom: space.xs },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  field: { flexGrow: 1, flexShrink: 1 },
 });
