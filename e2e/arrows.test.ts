@@ -23,7 +23,7 @@ describeApp('arrows', app => {
     await eventually(() => buyOf(page)).toMatch(/^شراء 48\.25، ارتفع 0\.15/);
     expect(await sellOf(page)).toBe('بيع 48.40، انخفض 0.05');
     expect(await page.getByTestId('bank-cib').textContent()).toMatch(
-      /48\.25↑.*48\.40↓/,
+      /48\.25 ↑.*48\.40 ↓/,
     );
   }
 

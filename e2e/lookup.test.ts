@@ -34,7 +34,7 @@ describeApp('rate lookup', app => {
     expect(recently).toContain(header.slice(-5));
 
     const central = await app.demo.get('/quotes?bank=cbe');
-    expect(await page.getByTestId(/^currency-/).count()).toBe(18);
+    await eventually(() => page.getByTestId(/^currency-/).count()).toBe(18);
     for (const code of CURRENCY_CODES) {
       const quote = central.find(each => each.currencyCode === code);
       for (const side of ['buy', 'sell'] as const) {
@@ -94,7 +94,18 @@ describeApp('rate lookup', app => {
     await page.unrouteAll();
     await banner.getByRole('button').click();
     await banner.waitFor({ state: 'detached' });
-    expect(await page.getByTestId(/^currency-/).count()).toBe(18);
+    await eventually(() => page.getByTestId(/^currency-/).count()).toBe(18);
+  });
+
+  it("goes back a screen with the browser's back button", async () => {
+    const page = await app.open();
+    await openCurrency(page, 'USD');
+    await eventually(() => page.evaluate('navigation.currentEntry.index')).toBe(
+      1,
+    );
+    await page.goBack();
+    await page.getByTestId('bank-list').waitFor({ state: 'detached' });
+    expect(await page.getByTestId('currency-USD').isVisible()).toBe(true);
   });
 
   it('opens over a damaged cache', async () => {

@@ -8,6 +8,8 @@ export const REQUEST_TIMEOUT = 10 * SECOND;
 export const http = axios.create({
   baseURL: API_ORIGIN,
   timeout: REQUEST_TIMEOUT,
+  // Shorter than the default, which each minute's poll would carry.
+  headers: { Accept: '*/*' },
 });
 
 export function serverUrl(path: string): string {

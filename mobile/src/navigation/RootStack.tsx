@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { backHistory } from '../platform/backHistory';
 import RateChartScreen from '../screens/chart/RateChartScreen';
 import BankRatesScreen from '../screens/rates/BankRatesScreen';
 import AboutScreen from '../screens/settings/AboutScreen';
@@ -31,6 +32,7 @@ export default function RootStack() {
       ref={navigationRef}
       onReady={openWaitingScreen}
       theme={theme}
+      linking={backHistory}
       direction="rtl"
       documentTitle={{ enabled: false }}
     >

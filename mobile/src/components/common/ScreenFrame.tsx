@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import {
+  KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -27,6 +29,10 @@ interface Props {
   children?: ReactNode;
 }
 
+// An edge-to-edge Android window does not shrink for the keyboard. On iOS the
+// scroll views make room by themselves.
+const KEYBOARD_BEHAVIOR = Platform.OS === 'android' ? 'padding' : undefined;
+
 /** What every screen has: header, notices, toast, ad and safe areas. */
 export default function ScreenFrame({
   scroll = true,
@@ -46,32 +52,34 @@ export default function ScreenFrame({
   };
 
   return (
-    <View style={[styles.page, safeArea]}>
-      <ScreenHeader
-        {...header}
-        onBack={isPushed ? navigation.goBack : undefined}
-      />
-      <SyncNotices />
-      <View style={styles.fill}>
-        {scroll ? (
-          <ScrollView
-            automaticallyAdjustKeyboardInsets
+    <KeyboardAvoidingView behavior={KEYBOARD_BEHAVIOR} style={styles.fill}>
+      <View style={[styles.page, safeArea]}>
+        <ScreenHeader
+          {...header}
+          onBack={isPushed ? navigation.goBack : undefined}
+        />
+        <SyncNotices />
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              automaticallyAdjustKeyboardInsets
 
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            tabIndex={0}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-        <Toast />
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              tabIndex={0}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          <Toast />
+        </View>
+        {footer && <View style={styles.footer}>{footer}</View>}
+        <AdBanner />
       </View>
-      {footer && <View style={styles.footer}>{footer}</View>}
-      <AdBanner />
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

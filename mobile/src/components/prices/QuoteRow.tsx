@@ -74,7 +74,7 @@ export default function QuoteRow({
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'center' },
   stacked: { paddingBottom: space.xs },
-  nameBeside: { flex: 1, paddingEnd: space.xs, paddingVertical: space.xs },
+  nameBeside: { flex: 1, paddingVertical: space.xs },
   nameAbove: { minHeight: TOUCH_TARGET, paddingBottom: 0 },
   prices: { alignSelf: 'stretch', justifyContent: 'center' },
 });

@@ -99,7 +99,7 @@ test('rows keep their places under a finger, and their prices still change', asy
   await open('USD');
   fireEvent(screen.getByTestId('bank-cbe'), 'touchStart');
   await backend.demo.setQuote('cib', 'USD', 48.33, 48.35);
-  await row('cib').findByText('48.33');
+  await row('cib').findByText('48.33 ↑');
   expect(order().indexOf('cib')).toBe(3);
   fireEvent(screen.getByTestId('bank-cbe'), 'touchEnd');
   await waitFor(() => expect(order()[0]).toBe('cib'));
