@@ -98,12 +98,19 @@ function dataIn(
   const records: object[] = [];
   for (const element of elements) {
     if (element.tag === 'script' && mayHoldPrices(ownText(element))) {
-      lists.push(...readScript(ownText(element)));
+      readScript(ownText(element)).forEach(list => lists.push(list));
+    }
+    const { id = '', value } = element.attributes;
+    if (mayHoldPrices(id)) {
+      // As in `ctl00_lblUSDBuy`, of which the last parts are the field's name.
+      records.push({
+        [id.split(/[_-]/).slice(-2).join(' ')]: value ?? ownText(element),
+      });
     }
     const fields = Object.entries(element.attributes);
     if (
-      fields.some(([key, value]) =>
-        mayHoldPrices(/^\s*[[{]/.test(value) ? value : key),
+      fields.some(([key, text]) =>
+        mayHoldPrices(/^\s*[[{]/.test(text) ? text : key),
       )
     ) {
       records.push({

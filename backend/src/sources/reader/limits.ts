@@ -6,6 +6,7 @@ const LIMITS = {
   nesting: [1000, 'levels of nesting'],
   elements: [200_000, 'elements'],
   pieces: [200_000, 'pieces of text'],
+  figures: [20_000, 'prices'],
   cells: [200_000, 'table cells once their spans are laid out'],
 } as const;
 

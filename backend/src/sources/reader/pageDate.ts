@@ -42,7 +42,7 @@ export function dateOfPrices(
     }
     const isAbove = (places[next] ?? Infinity) - at <= FARTHEST;
     const isBelow = at - (places[next - 1] ?? -Infinity) <= FARTHEST;
-    if (token.type !== 'aside' || !(isAbove || isBelow) || text.length > 300) {
+    if (token.type !== 'aside' || !(isAbove || isBelow)) {
       return;
     }
     const line = foldText(text);

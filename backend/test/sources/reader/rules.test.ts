@@ -113,7 +113,7 @@ describe('a bad row', () => {
     ['48.1O', 48.2, /buy price is not one clear number/],
     ['48 .10', 48.2, /buy price is not one clear number/],
     [48.1, '48..2', /sell price is not one clear number/],
-    [48.1, 'ask us', /not one clear number/],
+    [48.1, 'call us', /not one clear number/],
   ])('skips %s and %s, and keeps the rest', (buy, sell, reason) => {
     const page = withRow('USD', buy, sell);
     expect(prices(page)).toEqual(OTHERS);
@@ -229,6 +229,7 @@ describe('limits', () => {
       'a huge page': [' '.repeat(5_000_001), /5,000,000 bytes/],
       'huge spans': [
         table(
+          HEADER,
           `<tr>${'<td rowspan=99999>'.repeat(60)}</tr>`,
           row('').repeat(5000),
         ),

@@ -1,17 +1,11 @@
 // Reads JSON, XML and attributes: a field's name and those round it label it.
-import { foldText, type Side } from '@rates/contract';
+import type { Side } from '@rates/contract';
 import type { Figure, PriceList } from '../figures';
-import {
-  labelOf,
-  labelOfName,
-  onlySide,
-  type Kind,
-  type Label,
-} from '../language/labels';
+import { labelOfName, type Label } from '../language/labels';
 import { BLANK, UNREADABLE, type Amount } from '../language/numbers';
-import { agreedSubject, type Subject } from '../language/subject';
 import { tokensOf } from '../language/tokens';
 import { checkLimit } from '../limits';
+import { described, isFields, under, type Context } from './context';
 
 export interface DataReader {
   /** Fields whose names say nothing, and the side that each is known to be. */
@@ -20,17 +14,7 @@ export interface DataReader {
   readText(text: string, name: string): PriceList[];
 }
 
-interface Context {
-  subject?: Subject | undefined;
-  side?: Side | undefined;
-  kind?: Kind | undefined;
-  figures: Figure[];
-  depth: number;
-}
-
-type Fields = Record<string, unknown>;
-
-const LONGEST_NAME = 60;
+const LONGEST_KEY = 60;
 const MENTIONS_A_SIDE = /buy|sell|bid|ask|purchas|شراء|بيع|\\u0634\\u0631/i;
 
 export function mayHoldPrices(text: string): boolean {
@@ -43,6 +27,7 @@ export function readData(
   reader: DataReader,
 ): PriceList[] {
   const lists: PriceList[] = [];
+  let found = 0;
   const keyLabels = new Map<string, Label>();
 
   function startList(): Figure[] {
@@ -58,86 +43,59 @@ export function readData(
     return label;
   }
 
-  function visit(key: string, value: unknown, outer: Context): void {
-    checkLimit('nesting', outer.depth);
+  function visit(
+    key: string,
+    value: unknown,
+    outer: () => Context,
+    depth: number,
+  ): void {
+    checkLimit('nesting', depth);
     const label = labelOfKey(key);
     if (label.role) {
       return;
     }
-    const context = {
-      subject:
-        label.unknown < 2 && label.subject?.code !== 'EGP'
-          ? (label.subject ?? outer.subject)
-          : outer.subject,
-      side: onlySide(label) ?? outer.side,
-      kind:
-        outer.kind === 'other' ? outer.kind : (onlyKind(label) ?? outer.kind),
-      figures: outer.figures,
-      depth: outer.depth + 1,
-    };
+    // Most data holds no prices, so nothing is worked out until one is found.
+    const context = once(() => {
+      const named = under(outer(), label);
+      if (Array.isArray(value)) {
+        return named.subject ? named : { ...named, figures: startList() };
+      }
+      return isFields(value) ? described(named, value, labelOfKey) : named;
+    });
     if (Array.isArray(value)) {
-      const figures = context.subject ? context.figures : startList();
-      rowsAsObjects(value).forEach(item =>
-        visit('', item, { ...context, figures }),
-      );
+      rowsAsObjects(value).forEach(item => visit('', item, context, depth + 1));
     } else if (isFields(value)) {
-      const own = { ...context, ...describe(value, context) };
-      Object.entries(value).forEach(([field, item]) => visit(field, item, own));
-    } else if (typeof value === 'string' && /[<{]/.test(value)) {
-      lists.push(...(mayHoldPrices(value) ? reader.readText(value, key) : []));
-    } else if (context.subject && context.side && isPriceField(key, label)) {
-      const amount = amountOfField(value);
-      const { subject, side, kind } = context;
-      context.figures.push(
-        ...(amount ? [{ subject, side, kind, amount }] : []),
+      Object.entries(value).forEach(([field, item]) =>
+        visit(field, item, context, depth + 1),
       );
+    } else if (typeof value === 'string' && /[<{]/.test(value)) {
+      (mayHoldPrices(value) ? reader.readText(value, key) : []).forEach(list =>
+        lists.push(list),
+      );
+    } else if (isPriceField(key, label)) {
+      const amount = amountOfField(value);
+      const { subject, side, kind, figures } = amount ? context() : outermost;
+      if (amount && subject && side) {
+        figures.push({ subject, side, kind, amount });
+        checkLimit('figures', ++found);
+      }
     }
   }
 
-  /** What an object's own strings say of it: `{code: "USD", type: "Cash"}`. */
-  function describe(fields: Fields, outer: Context): Partial<Context> {
-    const own = labelsOfStrings(fields, 0);
-    const subjectIn = (labels: Label[]) =>
-      agreedSubject(labels.flatMap(label => label.subject ?? []));
-    const direct = subjectIn(own);
-    const named =
-      direct && direct.code !== 'EGP'
-        ? direct
-        : subjectIn(labelsOfStrings(fields, 3));
-    const subject = named && named.code !== 'EGP' ? named : outer.subject;
-    const [, per] =
-      Object.entries(fields).find(([key]) => labelOfKey(key).role === 'unit') ??
-      [];
-    // A title such as "Cards" far above the prices says nothing of them.
-    const pure = own.filter(
-      label => label.unknown === 0 && (direct || onlyKind(label) !== 'other'),
-    );
-    return {
-      subject: subject && { ...subject, per: Number(per) || subject.per },
-      side: pure.map(onlySide).find(Boolean) ?? outer.side,
-      kind:
-        outer.kind === 'other'
-          ? outer.kind
-          : (pure.map(onlyKind).find(Boolean) ?? outer.kind),
-    };
-  }
-
-  visit(name, data, { figures: startList(), depth: 0 });
+  const outermost: Context = { figures: startList() };
+  visit(name, data, () => outermost, 0);
   return lists.filter(list => list.figures.length > 0);
 }
 
-function isFields(value: unknown): value is Fields {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
-
-function onlyKind({ kinds }: Label): Kind | undefined {
-  return kinds.length === 1 ? kinds[0] : undefined;
+function once<T>(make: () => T): () => T {
+  let value: T | undefined;
+  return () => (value ??= make());
 }
 
 /** In a name such as "USDTbuy", T is for transfer and B for banknote. */
 function labelOfField(key: string): Label {
   const spelt = key
-    .slice(0, LONGEST_NAME)
+    .slice(0, LONGEST_KEY)
     .replace(
       /^([a-z]{3}_?)?([bct])_?(?=buy|sell)/i,
       (_, code = '', letter) =>
@@ -160,20 +118,6 @@ function isPriceField(key: string, label: Label): boolean {
   );
 }
 
-function labelsOfStrings(fields: Fields, levels: number): Label[] {
-  return Object.values(fields).flatMap(value => {
-    if (typeof value === 'string') {
-      const isName =
-        value.length <= LONGEST_NAME &&
-        !/^[\d.]*$|\.\w{3,4}$|^\/|:\/\//.test(value);
-      return isName ? [labelOf(foldText(value))] : [];
-    }
-    return levels > 0 && isFields(value)
-      ? labelsOfStrings(value, levels - 1)
-      : [];
-  });
-}
-
 /** Undefined for a field that holds words or a flag, and so is no price. */
 function amountOfField(value: unknown): Amount | undefined {
   if (typeof value === 'number') {
@@ -181,6 +125,9 @@ function amountOfField(value: unknown): Amount | undefined {
   }
   if (typeof value !== 'string') {
     return value === null ? BLANK : undefined;
+  }
+  if (value.length > (/\p{Nd}/u.test(value) ? 60 : 8)) {
+    return undefined;
   }
   const tokens = tokensOf(value);
   const [first, ...others] = tokens.flatMap(t =>

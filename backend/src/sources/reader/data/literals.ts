@@ -9,8 +9,9 @@ export interface Literal {
   value: unknown;
 }
 
+/** Strings, comments and brackets. */
 const PARTS =
-  /"(?:[^"\\\n]+|\\.)*(?:"|$)|'(?:[^'\\\n]+|\\.)*(?:'|$)|\/\/.*|\/\*[^]*?(?:\*\/|(?![^]))|[[\]{}]/gm;
+  /"[^"\\\n]*(?:\\[^][^"\\\n]*)*"?|'[^'\\\n]*(?:\\[^][^'\\\n]*)*'?|\/\/.*|\/\*[^]*?(?:\*\/|$)|[[\]{}]/g;
 const OPENS_DATA =
   /^(?:\[\s*[[{"']|\{\s*(?:"[^"]*"|'[^']*'|[\w$]+)\s*:|["'][^]*[<{])/;
 /** Code round the data fails to parse first; this bounds those attempts. */

@@ -88,7 +88,7 @@ const COUNTRIES = indexBy(CODES, code => NAMES[code][1]);
 const FULL_NAMES = indexBy(CODES, code => `${code} ${NAMES[code][2]}`);
 const PLACES = indexBy(CODES, code => NAMES[code][3]);
 const ALSO_WORDS = ['all', 'top', 'cup', 'pen', 'bad'];
-const OTHER_CODES = new Set(
+export const OTHER_CODES = new Set(
   Intl.supportedValuesOf('currency')
     .map(code => code.toLowerCase())
     .filter(code => !ALSO_WORDS.includes(code)),

@@ -4,7 +4,7 @@ import { nameCurrency } from './currencyNames';
 import { nameGold } from './goldNames';
 import { spaceOut } from './spelling';
 import type { Subject } from './subject';
-import { mend, senseOf, type Sense } from './vocabulary';
+import { isMeaningful, mendAll, senseOf, type Sense } from './vocabulary';
 
 /** `other` prices, such as cheques' or yesterday's, are never used. */
 export type Kind = 'cash' | 'transfer' | 'other';
@@ -42,14 +42,19 @@ const REWORDINGS: [RegExp, string][] = [
   // A converter and foreign exchange, not transfers and cash.
   [/تحويل (?:ال)?عمل(?:ه|ات)|النقد الاجنبي/g, 'currency'],
   // Initials, as in "U.A.E." and "T/T".
-  [/(?<!\p{L})(\p{L})[./ ] ?(?=\p{L}(?!\p{L}))/gu, '$1'],
+  [/(?<![a-zء-ي])([a-zء-ي])[./ ] ?(?=[a-zء-ي](?![a-zء-ي]))/g, '$1'],
 ];
+const NEEDS_REWORDING = new RegExp(
+  REWORDINGS.map(([pattern]) => pattern.source).join('|'),
+);
 
 function wordsOf(folded: string): string[] {
-  const text = REWORDINGS.reduce(
-    (soFar, [pattern, meaning]) => soFar.replace(pattern, meaning),
-    folded,
-  );
+  const text = NEEDS_REWORDING.test(folded)
+    ? REWORDINGS.reduce(
+        (soFar, [pattern, meaning]) => soFar.replace(pattern, meaning),
+        folded,
+      )
+    : folded;
   return text.match(/\bk\d+|\p{L}+|[$€£]/gu) ?? [];
 }
 
@@ -73,21 +78,25 @@ export function labelOf(folded: string): Label {
   if (written.length > MOST_WORDS) {
     return { sides: [], kinds: [], unknown: written.length };
   }
-  const words = written.flatMap(mend);
+  const words = mendAll(written);
+  if (!words.some(isMeaningful)) {
+    return { sides: [], kinds: [], unknown: words.length };
+  }
   const senses = words.flatMap(word => senseOf(word) ?? []);
   const names = words.filter(word => !senseOf(word));
   const gold = nameGold(names);
   const { subject, unknown } = gold
     ? { subject: gold, unknown: 0 }
     : nameCurrency(names);
+  const isAboutRates = senses.includes('rate');
   if (unknown > MOST_UNKNOWN) {
-    return { sides: [], kinds: [], unknown };
+    // It may still be a long title.
+    return { sides: [], kinds: kindsAmong(senses), isAboutRates, unknown };
   }
 
   const sides = [
     ...new Set(senses.filter(sense => sense === 'buy' || sense === 'sell')),
   ];
-  const isAboutRates = senses.includes('rate');
   // "Rates against the dollar" are not prices in pounds.
   const [, base] =
     /(?:^| )(?:against|vs|versus|in|مقابل) (.+)/.exec(folded) ?? [];
@@ -109,7 +118,7 @@ export function labelOf(folded: string): Label {
 }
 
 function isForeignBase(folded: string): boolean {
-  const words = wordsOf(folded).flatMap(mend);
+  const words = mendAll(wordsOf(folded));
   const { subject } = nameCurrency(words.filter(word => !senseOf(word)));
   return subject !== undefined && subject.code !== 'EGP';
 }

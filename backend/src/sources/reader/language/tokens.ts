@@ -21,7 +21,8 @@ export const BLANK_TOKEN: Token = { type: 'blank', amount: BLANK };
 
 const NOTHING =
   /^(?:[-–—_*. ]+|- ?\/ ?-|n[/.]?a\.?|nil|null|غير متاح|غير متوفر|لا يوجد)$/;
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}';
+const MONTH =
+  '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|يناير|فبراير|مارس|ابريل|مايو|يونيو|يوليو|اغسطس|سبتمبر|اكتوبر|نوفمبر|ديسمبر)[a-z]{0,6}';
 const ASIDES = [
   /\d{1,4}(?:\/\d\d?\/|-\d\d?-|\.\d\d?\.)\d{2,4}(?![\d.])/.source,
   `\\d\\d?[ -]${MONTH},?[ -]\\d{4}|\\b${MONTH} \\d\\d?,? \\d{4}`,
@@ -32,23 +33,51 @@ const NUMBER =
   /(?:(?<![^ (:])-)?(?:(?<![\p{L}.])\.)?(?<!\bk\d{0,2})\d(?:[\d.,]*\d)?/u
     .source;
 const VALUE = new RegExp(`(${ASIDES})|${NUMBER}`, 'gu');
+const LABEL_END = /[|•:]|(?<=(?:transfers?|cash|notes?) rates) (?=[a-z]{3} )/;
 const HAS_WORDS = /[\p{L}$€£]/u;
 
+const BARE_NUMBER = /^\s*\d+(?:\.\d+)?\s*$/;
+const HAS_FRACTION_OR_SIDE = /\p{Nd}[.,٫،]\p{Nd}|buy|bid|شراء/iu;
+const BARE_PERCENTAGE = /^\s*[\d.]+%\s*$/;
+const LONGEST_LABEL = 80;
+const ASIDE: Token = { type: 'aside', amount: UNREADABLE };
+const PROSE: Token = {
+  type: 'label',
+  label: { sides: [], kinds: [], unknown: 20 },
+};
+
 export function tokensOf(text: string): Token[] {
+  // Most of a page is bare numbers and prose, which need none of the rest.
+  if (BARE_NUMBER.test(text)) {
+    return [{ type: 'number', amount: { value: Number(text) } }];
+  }
+  if (BARE_PERCENTAGE.test(text)) {
+    return [ASIDE];
+  }
+  if (
+    text.length > LONGEST_LABEL &&
+    !HAS_FRACTION_OR_SIDE.test(text) &&
+    text.trim().split(/\s+/, 20).length === 20
+  ) {
+    return [PROSE];
+  }
   const folded = foldText(text.normalize('NFKC'));
   if (NOTHING.test(folded)) {
     // "- / -" stands for two prices.
     return folded.split(/(?<=-) ?\//).map(() => BLANK_TOKEN);
   }
-  const line = joinKarats(folded).replace(/(?<=\d)،(?=\d)/g, ',');
+  if (!/\d/.test(folded)) {
+    return labelsOf(folded);
+  }
+  const line = joinKarats(folded).replace(/(?<=\d)[،ر](?=\d)/g, ',');
   const tokens: Token[] = [];
   let from = 0;
   for (const { 0: digits, 1: aside, index } of line.matchAll(VALUE)) {
-    tokens.push(...labelsOf(line.slice(from, index)));
+    labelsOf(line.slice(from, index)).forEach(token => tokens.push(token));
     from = index + digits.length;
     tokens.push(
       aside
-        ? { type: 'aside', amount: UNREADABLE }
+        ? ASIDE
         : {
             type: 'number',
             amount: isGarbled(line, index, from)
@@ -61,14 +90,15 @@ export function tokensOf(text: string): Token[] {
 }
 
 function labelsOf(words: string): Token[] {
-  return words.split(/[|•:]/).flatMap((part, at): Token[] => {
+  const tokens: Token[] = [];
+  words.split(LABEL_END).forEach((part, at) => {
     if (at > 0 && NOTHING.test(part.trim())) {
-      return [BLANK_TOKEN];
+      tokens.push(BLANK_TOKEN);
+    } else if (HAS_WORDS.test(part)) {
+      tokens.push({ type: 'label', label: labelOf(part) });
     }
-    return HAS_WORDS.test(part)
-      ? [{ type: 'label', label: labelOf(part) }]
-      : [];
   });
+  return tokens;
 }
 
 /** "48.1O" is a slip of the finger; "48.1EGP" is not. */

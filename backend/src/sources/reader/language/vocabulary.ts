@@ -1,12 +1,12 @@
 // The words that head a rates table, and the mending of words that nearly do.
 import { LRUCache } from 'lru-cache';
-import { KEY_NAME_WORDS, NAME_WORDS } from './currencyNames';
+import { KEY_NAME_WORDS, NAME_WORDS, OTHER_CODES } from './currencyNames';
 import { GOLD_WORDS } from './goldNames';
 import { nearest, stemOf, wordList } from './spelling';
 
 const SENSES = {
-  buy: 'buy buys buying bid purchase purchases purchasing شراء شرا يشتري نشتري مشتري',
-  sell: 'sell sells selling ask offer sale sales بيع يبيع نبيع مبيع',
+  buy: 'buy buys buying bid purchase purchases purchasing شراء وشراء شرا يشتري نشتري مشتري',
+  sell: 'sell sells selling ask offer sale sales بيع وبيع يبيع نبيع مبيع',
   cash: 'cash banknote banknotes note notes bn نقد نقدي نقدا نقدية بنكنوت كاش',
   transfer:
     'transfer transfers cashless noncash remittance remittances wire tt trf trans telegraphic تحويل تحويلات حوالة حوالات',
@@ -67,13 +67,29 @@ function splitCompound(word: string): string[] | undefined {
   return undefined;
 }
 
-const mended = new LRUCache<string, string[]>({
-  max: 10_000,
-  memoMethod: word =>
-    splitCompound(word) ?? [nearest(word, WORTH_MENDING) ?? word],
-});
+const mended = new LRUCache<string, string[]>({ max: 20_000 });
 
 /** The known words that a folded word stands for, or else the word itself. */
-export function mend(word: string): string[] {
-  return word.length > LONGEST_COMPOUND ? [word] : mended.memo(stemOf(word));
+function mend(word: string): string[] {
+  if (word.length > LONGEST_COMPOUND) {
+    return [word];
+  }
+  let parts = mended.get(word);
+  if (!parts) {
+    const stem = stemOf(word);
+    parts = splitCompound(stem) ?? [nearest(stem, WORTH_MENDING) ?? stem];
+    mended.set(word, parts);
+  }
+  return parts;
+}
+
+export function mendAll(words: string[]): string[] {
+  const parts: string[] = [];
+  words.forEach(word => parts.push(...mend(word)));
+  return parts;
+}
+
+/** For a word that has been mended. */
+export function isMeaningful(word: string): boolean {
+  return KNOWN.has(word) || OTHER_CODES.has(word) || /^k\d/.test(word);
 }

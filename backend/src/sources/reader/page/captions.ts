@@ -2,7 +2,7 @@
 // or a name in the markup.
 import { kindOf, labelOfName, type Kind } from '../language/labels';
 import { labelAt, type Piece } from './layout';
-import { closest, type Element } from './markup';
+import { closest, holds, isTitle, type Element } from './markup';
 import type { Sheet } from './sheet';
 
 export interface Caption {
@@ -22,14 +22,15 @@ const TAB_ATTRIBUTES = [
 
 function captionAt(sheet: Sheet, at: number): Caption | undefined {
   const label = labelAt(sheet.pieces, at);
-  const kind = kindOf(label);
+  const piece = sheet.pieces[at] as Piece;
+  const isLongTitle =
+    label?.isAboutRates && isTitle(piece.box) && !label.kinds.includes('other');
+  const kind = kindOf(isLongTitle ? { ...label, unknown: 0 } : label);
   const isCaption =
     label?.sides.length === 0 &&
     (label.subject?.code ?? 'EGP') === 'EGP' &&
     !sheet.headings.has(at);
-  return kind && isCaption
-    ? { kind, piece: sheet.pieces[at] as Piece, at }
-    : undefined;
+  return kind && isCaption ? { kind, piece, at } : undefined;
 }
 
 /** The caption between two pieces, or a strip of tabs, or nothing. */
@@ -54,9 +55,15 @@ export function captionsBetween(
         return strip;
       }
       // A menu's "Transfers", or another section's, says nothing of this list.
+      const isInMenu =
+        !isTitle(box) &&
+        ((box.tag === 'li' && !holds(box.parent ?? box, before)) ||
+          !!captionAt(sheet, at - 1));
+      const isNearAndPlain = !isPastOtherMatter && label?.unknown === 0;
       const isOurs =
         !isLink &&
-        (label?.isAboutRates || (!isPastOtherMatter && label?.unknown === 0)) &&
+        !isInMenu &&
+        (label?.isAboutRates || isNearAndPlain) &&
         !(isPastTitle && caption.kind === 'other');
       if (isOurs) {
         return [caption];
@@ -69,7 +76,7 @@ export function captionsBetween(
       !!label &&
       (label.unknown > 2 ||
         (isLink && label.sides.length === 0 && !label.subject));
-    isPastTitle ||= /^h\d$/.test(box.tag) || /%|exchange|صرف/i.test(text);
+    isPastTitle ||= isTitle(box) || /%|exchange|صرف/i.test(text);
   }
   return [];
 }

@@ -21,6 +21,10 @@ export function fitColumns(
 ): Value[] | undefined {
   const numbers = values.filter(value => value.type === 'number');
   const cells = cellsAmong(values);
+  // A whole row of blanks and then numbers: those are a nameless row's.
+  if (cells.findIndex(({ type }) => type !== 'blank') > columns.length) {
+    return undefined;
+  }
   const [first, ...afterFirst] = numbers;
   const isFirstACount =
     first &&

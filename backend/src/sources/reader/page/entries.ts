@@ -7,7 +7,7 @@ import {
   surest,
   type Subject,
 } from '../language/subject';
-import { labelAt, type Piece } from './layout';
+import { counterOf, labelAt, type Piece } from './layout';
 import { closest, type Element } from './markup';
 
 /** One currency's row, card or stretch of a ticker. */
@@ -31,13 +31,10 @@ const LONGEST_ENTRY = 60;
 
 /** For each piece, the entry that it is in. */
 export function entriesOf(pieces: Piece[]): (Entry | undefined)[] {
-  const pricesBefore = [0];
-  pieces.forEach(({ token }, at) => {
-    const isPrice = token.type === 'number' && !isUnitCount(token.amount);
-    pricesBefore.push((pricesBefore[at] ?? 0) + (isPrice ? 1 : 0));
-  });
-  const pricesIn = (start: number, end: number) =>
-    (pricesBefore[end] ?? 0) - (pricesBefore[start] ?? 0);
+  const pricesIn = counterOf(
+    pieces,
+    token => token.type === 'number' && !isUnitCount(token.amount),
+  );
 
   // A name's home is the smallest element that holds it and two prices.
   const homes = new Map<Element, Cluster[]>();
@@ -62,7 +59,8 @@ export function entriesOf(pieces: Piece[]): (Entry | undefined)[] {
   for (const [home, clusters] of [...homes].sort(
     ([a], [b]) => b.depth - a.depth,
   )) {
-    for (const entry of entriesIn(home, clusters)) {
+    const named = clusters.filter(cluster => !isMention(home, cluster));
+    for (const entry of named.length > 0 ? entriesIn(home, named) : []) {
       // Smaller homes came first, and end an entry that runs into them.
       let at = entry.start;
       for (; at < entry.end && !owners[at]; at++) {
@@ -72,6 +70,38 @@ export function entriesOf(pieces: Piece[]): (Entry | undefined)[] {
     }
   }
   return owners;
+
+  /** A name in a menu or a strip of tabs has no prices of its own. */
+  function isMention(home: Element, cluster: Cluster): boolean {
+    const branch =
+      closest(
+        pieces[cluster.start]?.box,
+        box => box === home || box.parent === home,
+      ) ?? home;
+    // A flag that is a link chooses a language.
+    const isVague = cluster.names.every(
+      ({ certainty }) => certainty <= CERTAINTY.place,
+    );
+    if (isVague && pieces[cluster.start]?.isLink) {
+      return true;
+    }
+    if (branch === home) {
+      return false;
+    }
+    const others = pieces
+      .slice(branch.start, Math.min(branch.end, branch.start + LONGEST_ENTRY))
+      .flatMap(({ token }, index) => {
+        const at = branch.start + index;
+        return token.type === 'label' &&
+          (at < cluster.start || at >= cluster.end)
+          ? [token.label]
+          : [];
+      });
+    return (
+      others.length > (isVague ? 0 : 2) ||
+      others.some(({ subject }) => subject && subject.code !== 'EGP')
+    );
+  }
 
   function entriesIn(home: Element, clusters: Cluster[]): Entry[] {
     const [first, last] = [clusters[0], clusters.at(-1)] as [Cluster, Cluster];

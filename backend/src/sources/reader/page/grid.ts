@@ -9,22 +9,26 @@ export interface GridCell {
   to: number;
 }
 
+const ROWS = new Set(['tr', 'thead', 'table']);
 const WIDEST_ROW = 64;
 
-/** Each table's rows. A cell that spans rows is in each of them. */
-export function gridsOf(elements: Element[]): GridCell[][][] {
-  const tables = new Map<Element | undefined, Map<Element, Element[]>>();
+/** Each wanted table's rows. A cell that spans rows is in each of them. */
+export function gridsOf(
+  elements: Element[],
+  isWanted: (table: Element) => boolean,
+): GridCell[][][] {
+  const tables = new Map<Element, Map<Element, Element[]>>();
   for (const cell of elements) {
     // A cell that was not laid out is not shown.
-    if ((cell.tag === 'td' || cell.tag === 'th') && cell.end > cell.start) {
-      const row = closest(cell, ({ tag }) => /^(tr|thead|table)$/.test(tag));
-      if (row) {
-        const table = closest(row, ({ tag }) => tag === 'table');
-        const rows = tables.get(table) ?? new Map<Element, Element[]>();
-        const cells = rows.get(row) ?? [];
-        cells.push(cell);
-        tables.set(table, rows.set(row, cells));
-      }
+    const isCell =
+      (cell.tag === 'td' || cell.tag === 'th') && cell.end > cell.start;
+    const row = isCell ? closest(cell, ({ tag }) => ROWS.has(tag)) : undefined;
+    const table = closest(row, ({ tag, parent }) => tag === 'table' || !parent);
+    if (row && table && isWanted(table)) {
+      const rows = tables.get(table) ?? new Map<Element, Element[]>();
+      const cells = rows.get(row) ?? [];
+      cells.push(cell);
+      tables.set(table, rows.set(row, cells));
     }
   }
 

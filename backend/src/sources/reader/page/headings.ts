@@ -39,7 +39,11 @@ export function headerOf(all: Heading[]): Header {
   for (let from = 0; from < headings.length - 1; from++) {
     for (const to of [headings.length, headings.length - 1]) {
       const columns = columnsOf(headings.slice(from, to));
-      if (columns) {
+      // A side may follow columns of kinds, but not columns of sides.
+      if (
+        columns &&
+        !(headings[to]?.side && columns.some(({ side }) => side))
+      ) {
         const before = headings.slice(Math.max(0, from - 1), from);
         const lead = [...before.filter(isKind), ...headings.slice(to)];
         const spent = columns.some(({ side }) => side)
@@ -66,12 +70,11 @@ function columnsOf(headings: Heading[]): Heading[] | undefined {
   }
   let columns: Heading[] | undefined = headings;
   if (kinds.length > 0) {
-    columns =
-      kinds.length * 2 === sides.length && kinds.length > 1
-        ? spread(headings, isKind)
-        : sides.length === 2 && kinds.length >= 4
-          ? spread(headings, heading => !!heading.side)
-          : undefined;
+    const isGroup =
+      kinds.length <= sides.length
+        ? isKind
+        : (heading: Heading) => !!heading.side;
+    columns = kinds.length > 1 ? spread(headings, isGroup) : undefined;
   }
   return columns && isPaired(columns) ? columns : undefined;
 }
@@ -88,7 +91,7 @@ function spread(headings: Heading[], isGroup: (heading: Heading) => boolean) {
   const isLedByGroups = groups.every(
     (group, index) => priced.indexOf(group) <= index * (share + 1),
   );
-  if (!isLedByGroups || !Number.isInteger(share)) {
+  if (!Number.isInteger(share) || (share > 1 && !isLedByGroups)) {
     return undefined;
   }
   return headings

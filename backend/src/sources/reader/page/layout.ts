@@ -10,7 +10,7 @@ export interface Piece {
   token: Token;
   /** The cell, line or link that it is in. */
   box: Element;
-  /** All of that box's run of text. */
+  /** The start of the run of text that it is part of. */
   text: string;
   /** Hidden, or in the page's margins. */
   isMinor: boolean;
@@ -28,6 +28,7 @@ const LONGEST_LINK = 3;
 const MARGINS = tags('header footer nav aside marquee template');
 const MINOR_CLASS =
   /ticker|marquee|^(?!.*(?:md|lg)[:-]).*(?<!\S)(?:hidden|hide|d-none)(?!\S)/i;
+const NAMES_A_SIDE = /buy|sell/i;
 const HIDDEN_STYLE = /display\s*:\s*none/i;
 
 export function labelAt(pieces: Piece[], at: number): Label | undefined {
@@ -35,32 +36,58 @@ export function labelAt(pieces: Piece[], at: number): Label | undefined {
   return token?.type === 'label' ? token.label : undefined;
 }
 
+/** Counts the tokens that pass a test in any range of pieces, at once. */
+export function counterOf(
+  pieces: Piece[],
+  test: (token: Token) => boolean,
+): (start: number, end: number) => number {
+  const before = new Int32Array(pieces.length + 1);
+  pieces.forEach(({ token }, at) => {
+    before[at + 1] = (before[at] ?? 0) + Number(test(token));
+  });
+  return (start, end) => (before[end] ?? 0) - (before[start] ?? 0);
+}
+
 /** Also gives each element its range of pieces. */
 export function layOut(root: Element): Piece[] {
   const pieces: Piece[] = [];
   let numbers = 0;
   let text = '';
+  // Kept apart, since slicing a string that is still growing copies it all.
+  let ending = '';
+
+  function append(more: string): void {
+    text += more;
+    ending = (ending + more).slice(-16);
+  }
 
   function add(token: Token, box: Element, isMinor: boolean): void {
     checkLimit(
       'pieces',
-      pieces.push({ token, box, text, isMinor, isLink: false }),
+      pieces.push({
+        token,
+        box,
+        text: text.slice(0, 300),
+        isMinor,
+        isLink: false,
+      }),
     );
     numbers += token.type === 'number' ? 1 : 0;
   }
 
   function endRun(box: Element, isMinor: boolean): void {
-    if (text.trim() !== '') {
+    text = text.trim();
+    if (text !== '') {
       tokensOf(text).forEach(token => add(token, box, isMinor));
     }
-    text = '';
+    text = ending = '';
   }
 
   function visitChildren(parent: Element, box: Element, isMinor: boolean) {
     const isRow = isRowOfCells(parent);
     for (const child of parent.children) {
       if (typeof child === 'string') {
-        text += continuesNumber(text, child) ? child : ` ${child}`;
+        append(continuesNumber(ending, child) ? child : ` ${child}`);
         continue;
       }
       if (UNSEEN.has(child.tag)) {
@@ -71,12 +98,13 @@ export function layOut(root: Element): Piece[] {
         add({ type: 'label', label: picture }, box, isMinor);
       }
       if (child.tag === 'br') {
-        text += ' ';
+        append(' ');
       } else if (child.tag === 'input') {
-        text += ` ${shownValue(child)} `;
+        append(` ${shownValue(child)} `);
       } else if (
         !INLINE.has(child.tag) ||
         isHidden(child) ||
+        NAMES_A_SIDE.test(child.attributes.class ?? '') ||
         (isRow && child.tag !== 'img')
       ) {
         endRun(box, isMinor);
@@ -121,9 +149,11 @@ function isHidden({ attributes }: Element): boolean {
 }
 
 function shownValue({ attributes }: Element): string {
-  const isFixed = 'readonly' in attributes || 'disabled' in attributes;
-  return isFixed && attributes.type !== 'hidden'
-    ? (attributes.value ?? '')
+  const { type = 'text', value = '' } = attributes;
+  // A converter's amount is a round number, and no price.
+  return (type.toLowerCase() === 'text' && /[.,]\d*[1-9]/.test(value)) ||
+    (type !== 'hidden' && 'readonly' in attributes)
+    ? value
     : '';
 }
 
@@ -142,7 +172,7 @@ function isRowOfCells({ tag, children }: Element): boolean {
 
 /** Editors split numbers with tags, as in `48.<b>25</b>`. */
 function continuesNumber(before: string, next: string): boolean {
-  const [head] = /[\d.,]+$/.exec(westernDigits(before.slice(-16))) ?? [];
+  const [head] = /[\d.,]+$/.exec(westernDigits(before)) ?? [];
   if (!head) {
     return false;
   }

@@ -42,7 +42,10 @@ export function listsOf(sheet: Sheet): PriceList[] {
           kind:
             kind === 'other'
               ? kind
-              : (figure.kind ?? kind ?? namedKind(figure)),
+              : (figure.kind ??
+                sheet.columnKinds.get(figure.at) ??
+                kind ??
+                namedKind(figure)),
         })),
       };
     }),
@@ -107,7 +110,10 @@ function splitAtRepeats(
     for (let at = index; at > earlier; at--) {
       cut = depthAt(at) < depthAt(cut) ? at : cut;
     }
-    if ((sameJointBefore[cut] ?? -1) <= start) {
+    const isBetweenRows =
+      /^(?:table|tbody|ul)$/.test(joints[cut]?.tag ?? '') &&
+      pieceOf(figures[cut] as PlacedFigure).box.depth - depthAt(cut) <= 2;
+    if ((sameJointBefore[cut] ?? -1) <= start && !isBetweenRows) {
       starts.push(cut);
     }
   });

@@ -21,7 +21,14 @@ export function parseMarkup(
   const elements: [Element, ...Element[]] = [open];
   // A download that was cut short may end in the middle of a price.
   const whole = text.slice(0, text.lastIndexOf('>') + 1) || text;
-  new Parser(
+  class CellParser extends Parser {
+    override onclosetag(start: number, end: number): void {
+      if (xmlMode || !isStray(whole.slice(start, end).toLowerCase(), open)) {
+        super.onclosetag(start, end);
+      }
+    }
+  }
+  new CellParser(
     {
       onopentag(tag, attributes) {
         const element = elementOf(tag, attributes, open);
@@ -46,6 +53,14 @@ export function parseMarkup(
     { xmlMode },
   ).end(whole);
   return elements;
+}
+
+/** Browsers let no end tag inside a table close what is outside it. */
+function isStray(tag: string, open: Element): boolean {
+  return (
+    closest(open, each => each.tag === tag || each.tag === 'table')?.tag !==
+      tag && tag !== 'br'
+  );
 }
 
 function elementOf(
@@ -75,6 +90,10 @@ export function closest(
     found = found.parent;
   }
   return found;
+}
+
+export function isTitle({ tag }: Element): boolean {
+  return /^(?:h\d|caption|legend)$/.test(tag);
 }
 
 export function holds(element: Element, at: number): boolean {

@@ -4,7 +4,7 @@ import type { Value } from './columns';
 import { entriesOf, type Entry } from './entries';
 import { headingsOf, type Heading } from './headings';
 import { labelAt, type Piece } from './layout';
-import { closest, holds } from './markup';
+import { closest, holds, isTitle } from './markup';
 
 export interface Run {
   entry: Entry | undefined;
@@ -48,17 +48,29 @@ export function runsOf(pieces: Piece[]): Run[] {
       entry = entries[at];
     }
     if (token.type !== 'label') {
-      values.push({ ...token, box, at, isRemote });
+      values.push({
+        type: token.type,
+        amount: token.amount,
+        box,
+        at,
+        isRemote,
+      });
       hasNumber ||= token.type === 'number';
       continue;
     }
-    const own = headingsOf(token.label, at).filter(h => h.side || !isLink);
+    // A link may sort a column, but "Buy a car" and "Transfers" lead elsewhere.
+    const own = headingsOf(token.label, at).filter(
+      ({ side }) => !isLink || (side && token.label.unknown === 0),
+    );
     if (own.length > 0) {
       endRun();
       addHeadings(pieces, headings, own);
       sinceHeading = 0;
     } else if (!entry) {
-      gap++;
+      gap +=
+        isTitle(box) && token.label.unknown > 0 && headings.length === 0
+          ? LONGEST_GAP + 1
+          : 1;
       headings = ++sinceHeading > LONGEST_GAP ? [] : headings;
     } else if (hasNumber) {
       isRemote ||= token.label.unknown > 0;
@@ -73,8 +85,17 @@ export function runsOf(pieces: Piece[]): Run[] {
 
 /** "Cash" over "Buy", or "Buy" over "شراء", in one box is one heading. */
 function addHeadings(pieces: Piece[], headings: Heading[], own: Heading[]) {
-  const last = headings.at(-1);
   const [next] = own;
+  // "Buying and selling rates" above a header is its title.
+  if (
+    own.length === 1 &&
+    next?.side &&
+    headings.at(-1)?.side &&
+    headings.at(-1)?.at === headings.at(-2)?.at
+  ) {
+    headings.length -= 2;
+  }
+  const last = headings.at(-1);
   if (last && next && own.length === 1 && !last.role && !next.role) {
     const box = closest(pieces[next.at]?.box, each => holds(each, last.at));
     const agrees = (key: 'side' | 'kind') =>

@@ -3,10 +3,11 @@
 import { SIDES, type Side } from '@rates/contract';
 import { labelOfName, onlySide, type Kind } from '../language/labels';
 import { priceAmong, UNREADABLE } from '../language/numbers';
+import { checkLimit } from '../limits';
 import { cellsAmong, fitColumns, type Value } from './columns';
 import type { Entry } from './entries';
 import { headerOf, type Heading } from './headings';
-import { closest } from './markup';
+import { closest, holds, type Element } from './markup';
 import { runsOf } from './runs';
 import type { PlacedFigure, Sheet } from './sheet';
 
@@ -37,10 +38,20 @@ const LABEL_ATTRIBUTES = [
 
 export function readSequence(sheet: Sheet): void {
   let columns: Heading[] = [];
+  let scope: Element | undefined;
   let progress: Progress | undefined;
   for (const { entry, headings, values, isAfterGap } of runsOf(sheet.pieces)) {
     const header = headerOf(headings);
-    columns = header.columns ?? (isAfterGap ? [] : columns);
+    const at = values[0]?.at ?? 0;
+    if (header.columns) {
+      columns = header.columns;
+      // Headings hold in the element that has both them and their first row.
+      scope = closest(sheet.pieces[columns[0]?.at ?? 0]?.box, box =>
+        holds(box, at),
+      );
+    } else if (isAfterGap || (scope && !holds(scope, at))) {
+      columns = [];
+    }
     header.spent.forEach(({ at }) => sheet.headings.add(at));
     if (!entry || values.some(({ at }) => sheet.settled.has(at))) {
       continue;
@@ -50,9 +61,11 @@ export function readSequence(sheet: Sheet): void {
     }
     // A kind before the entry is left to be a caption for all that follow.
     const lead = header.lead.filter(
-      ({ at, side }) => side || at >= entry.start,
+      heading => heading.at >= entry.start - (heading.side ? 1 : 0),
     );
-    lead.forEach(({ at }) => sheet.headings.add(at));
+    if (entry.isBoxed || values.some(({ type }) => type !== 'aside')) {
+      lead.forEach(heading => sheet.headings.add(heading.at));
+    }
     if (lead.at(-1)?.role) {
       continue;
     }
@@ -60,7 +73,10 @@ export function readSequence(sheet: Sheet): void {
       const { subject = entry.subjects[0], side, amount, at } = found;
       const kind = found.kind ?? sheet.columnKinds.get(at) ?? progress.kind;
       if (subject && side) {
-        sheet.figures.push({ subject, side, kind, amount, at });
+        checkLimit(
+          'figures',
+          sheet.figures.push({ subject, side, kind, amount, at }),
+        );
       }
     }
   }
@@ -84,7 +100,7 @@ function readRun(
   progress.side = side ?? progress.side;
 
   if (entry.subjects.length > 1) {
-    return readAcrossNames(entry, side, values);
+    return side ? readAcrossNames(entry, side, values) : [];
   }
   const numbers = values.filter(value => value.type === 'number');
   const isBySide = columns.some(column => column.side);
@@ -133,7 +149,7 @@ function readRun(
 /** A line of names, and then a line of prices for each side. */
 function readAcrossNames(
   { subjects }: Entry,
-  side: Side | undefined,
+  side: Side,
   values: Value[],
 ): Found[] {
   const cells = cellsAmong(values);
@@ -179,11 +195,11 @@ function readLabelled(
 
 /** Names in the markup can be wrong, so they count only where no words do. */
 function readByAttributes({ box, amount, at }: Value, entry: Entry): Found {
-  const labelIn = ({ attributes }: typeof box) =>
+  const labelIn = ({ attributes }: Element) =>
     LABEL_ATTRIBUTES.flatMap(name => attributes[name] ?? [])
       .map(labelOfName)
       .find(onlySide);
-  const isWholeEntry = ({ start, end }: typeof box) =>
+  const isWholeEntry = ({ start, end }: Element) =>
     end - start >= entry.end - entry.start;
   const named = closest(box, each => isWholeEntry(each) || !!labelIn(each));
   const label = named && labelIn(named);

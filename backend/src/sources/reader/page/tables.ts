@@ -9,7 +9,9 @@ import {
   type Amount,
 } from '../language/numbers';
 import { agreedSubject, type Subject } from '../language/subject';
+import { checkLimit } from '../limits';
 import { gridsOf, type GridCell } from './grid';
+import { counterOf } from './layout';
 import type { Element } from './markup';
 import type { PlacedFigure, Sheet } from './sheet';
 
@@ -29,7 +31,14 @@ const FULLEST_CELL = 24;
 const TALLEST_HEADER = 4;
 
 export function readTables(sheet: Sheet, elements: Element[]): void {
-  for (const grid of gridsOf(elements)) {
+  const sidesIn = counterOf(
+    sheet.pieces,
+    token => token.type === 'label' && token.label.sides.length > 0,
+  );
+  for (const grid of gridsOf(
+    elements,
+    ({ start, end }) => sidesIn(start, end) > 0,
+  )) {
     let header: Cell[][] = [];
     let isBelowHeader = false;
     for (const gridRow of grid) {
@@ -54,14 +63,16 @@ export function readTables(sheet: Sheet, elements: Element[]): void {
   }
 }
 
-function cellOf({ pieces }: Sheet, cell: GridCell): Cell {
-  const own = pieces.slice(cell.element.start, cell.element.end);
+function cellOf({ pieces }: Sheet, { element, from, to }: GridCell): Cell {
+  const own = pieces.slice(element.start, element.end);
   const tokens = own.map(piece => piece.token);
   const labels = tokens.flatMap(t => (t.type === 'label' ? [t.label] : []));
   const sides = [...new Set(labels.flatMap(label => label.sides))];
   const isLink = own.some(piece => piece.isLink);
   return {
-    ...cell,
+    element,
+    from,
+    to,
     labels,
     numbers: tokens.flatMap(t => (t.type === 'number' ? [t.amount] : [])),
     subject: agreedSubject(labels.flatMap(label => label.subject ?? [])),
@@ -109,7 +120,8 @@ function readRow(sheet: Sheet, row: Cell[], header: Cell[]): void {
     header.filter(({ from, to }) => from < cell.to && cell.from < to).reverse();
   const figures = linesUp(row, header) ? figuresOf(row, above) : undefined;
   if (figures && figures.length > 0 && isPaired(figures)) {
-    sheet.figures.push(...figures);
+    const fresh = figures.filter(({ at }) => !sheet.settled.has(at));
+    checkLimit('figures', sheet.figures.push(...fresh));
     row.forEach(cell => addPieces(sheet.settled, cell));
     [...header, ...row].forEach(cell => addPieces(sheet.headings, cell));
     return;
@@ -168,6 +180,12 @@ function figuresOf(
   );
   const rowSides = beside.flatMap(cell => cell.sides);
   const unitCell = row.find(cell => above(cell).some(h => h.role === 'unit'));
+  // The heading over the names may say what the whole table holds.
+  const corners = row.filter(isName).flatMap(cell => above(cell).slice(0, 1));
+  const rowKind = [
+    ...beside,
+    ...corners.filter(corner => corner.to - corner.from === 1),
+  ].find(cell => cell.kind)?.kind;
   const figures: PlacedFigure[] = [];
 
   for (const cell of row) {
@@ -194,7 +212,7 @@ function figuresOf(
     figures.push({
       subject: { ...subject, per: unitCell?.numbers[0]?.value ?? subject.per },
       side,
-      kind: columnKind ?? beside.find(label => label.kind)?.kind,
+      kind: columnKind ?? rowKind,
       amount: amountIn(cell),
       at: cell.element.start,
     });
