@@ -75,6 +75,16 @@ describeApp('Gold', app => {
     await inspectScreen(page, 'gold-offline');
   });
 
+  it('shows a skeleton, and no price, while the first answer is on its way', async () => {
+    const page = await app.open({
+      prepare: each => each.route(/\/sync/, () => {}),
+    });
+    await openGold(page);
+    await page.getByRole('progressbar').last().waitFor();
+    expect(await page.getByTestId('gold-k21').count()).toBe(0);
+    await inspectScreen(page, 'gold-loading');
+  });
+
   it('names the second source when it takes over, and marks old prices', async () => {
     const [first, second] = GOLD_SOURCE_IDS;
     const page = await app.open();

@@ -5,6 +5,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { releaseProblems } from '../../mobile/scripts/releaseSettings';
 import { HOSTS_NEVER_CALLED } from './hostsNeverCalled';
 import {
+  filesUnder,
   MOBILE,
   packageDir,
   readText,
@@ -67,14 +68,14 @@ describe.each([
   ['android', bundleAsGradle],
   ['ios', bundleAsXcode],
 ])('the %s release bundle', (platform, bundle) => {
-  // A different address each time shows that none is left in Metro's cache.
-  const host = `${platform}-${Date.now()}.example`;
+  const host = `${platform}.rates.example`;
   let files;
   let minified;
 
   beforeAll(async () => {
     files = await bundle({
-      CI: '1',
+      // A release empties Metro's cache, which other builds keep here too.
+      TMPDIR: output,
       EXPO_PUBLIC_API_ORIGIN: `https://${host}`,
     });
     // Phones ship bytecode, so the build leaves the JavaScript unminified.
@@ -123,6 +124,14 @@ describe.each([
       `error: EXPO_PUBLIC_API_ORIGIN ${reason}`,
     );
   });
+});
+
+test('the app leaves off the library features that would call their hosts', () => {
+  const source = filesUnder('src', /\.tsx?$/)
+    .map(file => readText(`src/${file}`))
+    .join('');
+  expect(source.includes('reachabilityShouldRun: () => false')).toBe(true);
+  expect(source.match(/kitApi|useIAP|verifyPurchase/g)).toBeNull();
 });
 
 test.each([

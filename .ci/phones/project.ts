@@ -35,13 +35,16 @@ export function run(command: string, args: string[], env = {}) {
   });
 }
 
-export async function runForJson(script: string, ...args: string[]) {
-  const { stdout } = await run('node', [resolveModule(script), ...args]);
+export async function autolink(command: string, platform: string) {
+  const { stdout } = await run('node', [
+    resolveModule('expo/bin/autolinking'),
+    command,
+    '--json',
+    '--platform',
+    platform,
+  ]);
   return JSON.parse(stdout);
 }
-
-export const autolink = (command: string, platform: string) =>
-  runForJson('expo/bin/autolinking', command, '--json', '--platform', platform);
 
 /** Removed after the calling file's tests. */
 export function scratchFolder(): string {
