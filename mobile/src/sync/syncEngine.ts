@@ -15,9 +15,10 @@ import {
   type FailureCause,
   type SyncState,
 } from '../store/syncSlice';
+import { allLeadTo, withoutPrices, type PriceNews } from './crossedMessages';
 
-export const POLL_EVERY = MINUTE;
-export const BACK_OFF = 5 * MINUTE;
+const POLL_EVERY = MINUTE;
+const BACK_OFF = 5 * MINUTE;
 const FAILURES_BEFORE_BACK_OFF = 3;
 
 export interface SyncQuery {
@@ -61,45 +62,59 @@ export function createSyncEngine(io: SyncIo): SyncEngine {
   let cancelPoll = () => {};
   let stopped = false;
   let seen = held().digest;
-  // Reasons for another request, gathered while one is on its way.
+  // What happened while the request was on its way.
   let askAgain = false;
-  const announced = new Set<string>();
+  let heard: PriceNews[] = [];
 
-  function settle(outcome: SyncOutcome, askedFrom: RatesState) {
-    if ('failure' in outcome) {
-      store.dispatch(syncFailed(outcome.failure));
-      if (selectIsOnline(store.getState())) {
-        io.reportFailure(outcome.failure);
-      }
-      return;
+  function applyIfNext(message: PriceNews) {
+    if (message.type === 'prices' && message.from === held().digest) {
+      store.dispatch(pricesPushed(message));
     }
-    const { reply } = outcome;
-    // Digests have no order, so a reply that a live message overtook may be
-    // the older of the two.
-    if (held() !== askedFrom && held().digest !== reply.digest) {
-      askAgain = true;
-      return;
+  }
+
+  function fail(cause: FailureCause) {
+    store.dispatch(syncFailed(cause));
+    if (selectIsOnline(store.getState())) {
+      io.reportFailure(cause);
     }
-    store.dispatch(syncReplied({ reply, receivedAt: io.now() }));
-    announced.delete(reply.digest);
-    if (announced.size === 0) {
+  }
+
+  /** Returns whether live prices overtook the reply. */
+  function accept(reply: SyncReply, askedFrom: RatesState): boolean {
+    const overtaken = held() !== askedFrom && held().digest !== reply.digest;
+    store.dispatch(
+      syncReplied({
+        reply: overtaken ? withoutPrices(reply, askedFrom, held()) : reply,
+        receivedAt: io.now(),
+      }),
+    );
+    if (!overtaken) {
+      heard.forEach(applyIfNext);
+    }
+    if (heard.length === 0) {
       seen = reply.digest;
     }
+    return overtaken;
   }
 
   async function syncUntilSettled() {
     cancelPoll();
+    let timesOvertaken = 0;
     do {
       askAgain = false;
-      announced.clear();
+      heard = [];
       const askedFrom = held();
       const have = Object.values(askedFrom.units).map(unit => unit.hash);
       const outcome = await io.request({ have, seen });
       if (stopped) {
         return;
       }
-      settle(outcome, askedFrom);
-    } while (askAgain || announced.size > 0);
+      if ('failure' in outcome) {
+        fail(outcome.failure);
+      } else if (accept(outcome.reply, askedFrom) && ++timesOvertaken === 1) {
+        askAgain = true;
+      }
+    } while (askAgain || (!allLeadTo(heard, held().digest) && !isBackingOff()));
     running = null;
     cancelPoll = io.schedule(sync, isBackingOff() ? BACK_OFF : POLL_EVERY);
   }
@@ -121,14 +136,12 @@ export function createSyncEngine(io: SyncIo): SyncEngine {
       const { digest, now: seconds } = message;
       seen = digest;
       store.dispatch(serverTimeHeard({ seconds, receivedAt: io.now() }));
-      if (digest === held().digest) {
-        return;
-      }
-      if (message.type === 'prices' && message.from === held().digest) {
-        store.dispatch(pricesPushed(message));
-      } else if (message.type === 'beat' || !isBackingOff()) {
-        // A failing server is asked once a beat, not once a price.
-        announced.add(digest);
+      applyIfNext(message);
+      // A failing server is asked once a beat, not once a price.
+      const mayAsk = message.type === 'beat' || !isBackingOff();
+      if (running) {
+        heard.push(message);
+      } else if (digest !== held().digest && mayAsk) {
         sync();
       }
     },

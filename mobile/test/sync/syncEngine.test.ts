@@ -34,6 +34,7 @@ async function syncedEngine() {
     engine,
     requests,
     toasts,
+    settle,
     answer: (...parts) => settle({ reply: reply(...parts) }),
     failPoll(failure) {
       [...timers][0].task();
@@ -92,6 +93,33 @@ describe('live messages', () => {
     await app.answer('b', unit('cib', 2));
     expect(app.buy()).toBe(3);
     expect(app.requests[0].query).toEqual({ have: ['cib3'], seen: 'c' });
+  });
+});
+
+describe('a slow link in a busy market', () => {
+  test('joins the live stream from a reply that is already behind it', async () => {
+    app.engine.receive(beat('b'));
+    app.engine.receive(prices('b', 'c', unit('cib', 3)));
+    app.engine.receive(prices('c', 'd', unit('cib', 4)));
+    await app.answer('c', unit('cib', 3));
+    expect([app.buy(), app.requests]).toEqual([4, []]);
+  });
+
+  test('stops asking when overtaken twice, yet learns of quiet banks', async () => {
+    app.engine.receive(prices('a', 'b', unit('nbe', 7)));
+    app.engine.refresh();
+    const overtake = (from, to, buy) => {
+      app.engine.receive(prices(from, to, unit('cib', buy)));
+      const readAges = { cib: 0, nbe: 0 };
+      return app.settle({ reply: { ...reply(from), now: NOW + 60, readAges } });
+    };
+    await overtake('b', 'c', 2);
+    await overtake('c', 'd', 3);
+    expect([app.buy(), app.requests]).toEqual([3, []]);
+    expect(app.store.getState().rates.readAt).toEqual({
+      cib: NOW * 1000,
+      nbe: (NOW + 60) * 1000,
+    });
   });
 });
 
