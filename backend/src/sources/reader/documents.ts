@@ -104,7 +104,11 @@ function dataIn(
     if (mayHoldPrices(id)) {
       // As in `ctl00_lblUSDBuy`, of which the last parts are the field's name.
       records.push({
-        [id.split(/[_-]/).slice(-2).join(' ')]: value ?? ownText(element),
+        [id
+          .replace(/^ctl\d+_/, '')
+          .split(/[_-]/)
+          .slice(-2)
+          .join(' ')]: value ?? ownText(element),
       });
     }
     const fields = Object.entries(element.attributes);

@@ -65,6 +65,9 @@ function textOf(body: Uint8Array, contentType = ''): string {
     defaultEncoding: 'utf-8',
     maxBytes: 8192,
   });
+  if (text.trim() === '') {
+    throw new SourceError('unreadable', 'The page is empty.');
+  }
   if (text.startsWith('%PDF') || text.slice(0, 64).includes('\0')) {
     throw new SourceError(
       'unreadable',

@@ -82,6 +82,14 @@ describe('a page with no table', () => {
 
   it.each(
     Object.entries({
+      'a grid under a title that names both sides': `<h2>أسعار بيع وشراء العملات</h2>${divs('', 'شراء', 'بيع')}${eachCash(r => divs(r.arabic, ...r.cash))}`,
+      'a grid in two languages':
+        divs('', divs('Buy', 'شراء'), divs('Sell', 'بيع')) +
+        eachCash(r => divs(divs(r.name, r.arabic), ...r.cash)),
+      'fields known only by id': eachCash(
+        r =>
+          `<input type=hidden id="ctl00_lbl${r.code}Buy" value="${r.cash[0]}"><input type=hidden id="${r.code}_sell" value="${r.cash[1]}">`,
+      ),
       'a marquee': `<marquee>${eachCash(r => `${r.name}: Buy ${r.cash[0]} - Sell ${r.cash[1]} | `)} Thai Baht: Buy 11.4 - Sell 11.5</marquee>`,
       'a ticker in Arabic': `<div>${eachCash(r => ` ${r.arabic} شراء ${r.cash[0]} جنيه بيع ${r.cash[1]} جنيه `)}</div>`,
       'a ticker with one heading': `<p>Buy / Sell</p><p>${eachCash(r => `${r.code}/EGP ${r.cash.join('/')} `)}</p>`,

@@ -193,7 +193,11 @@ describe('a page in doubt', () => {
         /damaged or cut short/,
       ],
       'a picture': ['\x89PNG\r\n\x1a\n\0\0\0\rIHDR', /picture/],
-      nothing: ['', /no named prices/],
+      nothing: [' \r\n', /is empty/],
+      'prices under a strip of names': [
+        inSite('<ul><li>USD<li>more<li>EUR</ul><div>Buy 48.1 Sell 48.2</div>'),
+        /no named prices/,
+      ],
     }),
   )('is refused for %s', (_, [page, cause]) => {
     expect(() => read(page as string)).toThrow(

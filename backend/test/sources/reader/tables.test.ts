@@ -150,6 +150,14 @@ describe('a table with cash and transfer prices', () => {
       ),
       'captioned tables': `<h2>Transfer rates</h2><p>These are indicative and may change during the day.</p>${TRANSFER_TABLE}<h2>Banknotes</h2>${CASH_TABLE}`,
       'only the transfer table captioned': `${CASH_TABLE}<h3>أسعار التحويلات</h3>${TRANSFER_TABLE}`,
+      'long titles': `<h3>Rates applied to incoming and outgoing transfers abroad</h3>${TRANSFER_TABLE}<h3>Rates applied to banknotes across our many branches</h3>${CASH_TABLE}`,
+      'the kind over the names':
+        TRANSFER_TABLE.replace('Currency', 'Transfers') +
+        CASH_TABLE.replace('Currency', 'Notes'),
+      'a table under each kind': table(
+        row('Transfers', 'Banknotes'),
+        row(TRANSFER_TABLE, CASH_TABLE),
+      ),
       'caption elements':
         TRANSFER_TABLE.replace('<tr>', '<caption>Transfers</caption><tr>') +
         CASH_TABLE,
@@ -201,6 +209,21 @@ describe('a table with one pair of prices', () => {
         HEADER,
         eachCash(r => row(CASH_RATES.indexOf(r) + 1, r.name, ...r.cash)),
       ),
+      'stray end tags': `<div><font>${CASH_TABLE.replaceAll('</td>', '</font></div></td>')}</div>`,
+      'prices that span two rows': table(
+        HEADER,
+        eachCash(
+          r =>
+            `<tr><td>${r.code}<td rowspan=2>${r.cash[0]}<td rowspan=2>${r.cash[1]}</tr>${row(r.name)}`,
+        ),
+      ),
+      'a menu that is not links': `<ul><li>Cards<li>Transfers</ul>${CASH_TABLE}`,
+      'a title that mentions interest': `<h2>Exchange & Interest Rates</h2>${CASH_TABLE}`,
+      'a note on units': `<p>Prices in EGP, yen per 100</p>${CASH_TABLE}`,
+      'news below': `${CASH_TABLE}<h2>News</h2><p>GBP 60 to 65 million</p>`,
+      'a fund below':
+        CASH_TABLE +
+        table(row('Fund', 'Buy', 'Sell'), row('Sterling Growth', 60.1, 61.2)),
       'spacer cells': table(
         HEADER,
         eachCash(r => row(r.name, '&nbsp;', r.cash[0], '&nbsp;', r.cash[1])),

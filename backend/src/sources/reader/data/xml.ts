@@ -5,7 +5,9 @@ export function dataOf(element: Element): unknown {
   const fields = new Map<string, unknown[]>();
   const add = (name: string, value: unknown) => {
     const key = name.replace(/^.*:/, '');
-    fields.get(key)?.push(value) ?? fields.set(key, [value]);
+    const values = fields.get(key) ?? [];
+    values.push(value);
+    fields.set(key, values);
   };
   Object.entries(element.attributes)
     .filter(([name]) => !name.startsWith('xmlns'))

@@ -3,7 +3,7 @@ import { foldText, type Side } from '@rates/contract';
 import { nameCurrency } from './currencyNames';
 import { nameGold } from './goldNames';
 import { spaceOut } from './spelling';
-import type { Subject } from './subject';
+import { CERTAINTY, type Subject } from './subject';
 import { isMeaningful, mendAll, senseOf, type Sense } from './vocabulary';
 
 /** `other` prices, such as cheques' or yesterday's, are never used. */
@@ -41,6 +41,11 @@ const REWORDINGS: [RegExp, string][] = [
   [/oppositesell/g, 'buy'],
   // A converter and foreign exchange, not transfers and cash.
   [/تحويل (?:ال)?عمل(?:ه|ات)|النقد الاجنبي/g, 'currency'],
+  // A page of both is still a page of exchange rates.
+  [
+    /(?:exchange|fx)(?: rates)? (?:and|&) interest|interest(?: rates)? (?:and|&) (?=exchange|fx|foreign)|(?<=الصرف )و ?(?:اسعار )?(?:الفايده|العايد)/g,
+    'exchange ',
+  ],
   // Initials, as in "U.A.E." and "T/T".
   [/(?<![a-zء-ي])([a-zء-ي])[./ ] ?(?=[a-zء-ي](?![a-zء-ي]))/g, '$1'],
 ];
@@ -118,9 +123,19 @@ export function labelOf(folded: string): Label {
 }
 
 function isForeignBase(folded: string): boolean {
-  const words = mendAll(wordsOf(folded));
-  const { subject } = nameCurrency(words.filter(word => !senseOf(word)));
-  return subject !== undefined && subject.code !== 'EGP';
+  const words = mendAll(wordsOf(folded))
+    .filter(word => word !== 'the')
+    .slice(0, 2);
+  const [first, both] = [words.slice(0, 1), words].map(
+    name => nameCurrency(name.filter(word => !senseOf(word))).subject,
+  );
+  return (
+    !senseOf(words[0] ?? '') &&
+    first?.code !== 'EGP' &&
+    !!both &&
+    both.code !== 'EGP' &&
+    both.certainty !== CERTAINTY.place
+  );
 }
 
 /** The label in a field's name, an id or a class. */

@@ -22,7 +22,7 @@ export function fitColumns(
   const numbers = values.filter(value => value.type === 'number');
   const cells = cellsAmong(values);
   // A whole row of blanks and then numbers: those are a nameless row's.
-  if (cells.findIndex(({ type }) => type !== 'blank') > columns.length) {
+  if (cells.findIndex(({ type }) => type !== 'blank') >= columns.length) {
     return undefined;
   }
   const [first, ...afterFirst] = numbers;

@@ -117,6 +117,7 @@ export function entriesOf(pieces: Piece[]): (Entry | undefined)[] {
     ) {
       return [{ subjects: lineUp(names), isBoxed: true, start, end }];
     }
+    // As in "48.10 48.20 USD": prices come first, and none are left at the end.
     const namesFollow =
       clusters.length > 1 &&
       pieces

@@ -106,7 +106,8 @@ function spread(headings: Heading[], isGroup: (heading: Heading) => boolean) {
     });
 }
 
-function isPaired(columns: Heading[]): boolean {
+/** Whether each kind has as many buys as sells. */
+export function isPaired(columns: Heading[]): boolean {
   const count = (side: Side, kind: Kind | undefined) =>
     columns.filter(column => column.side === side && column.kind === kind)
       .length;

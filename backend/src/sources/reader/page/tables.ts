@@ -1,30 +1,21 @@
 // Reads a table's cells by the headings above them and beside them. A row that
 // does not line up with its headings is left to be read in sequence.
-import { SIDES, type Side } from '@rates/contract';
-import { kindOf, type Kind, type Label } from '../language/labels';
-import {
-  isUnitCount,
-  priceAmong,
-  UNREADABLE,
-  type Amount,
-} from '../language/numbers';
-import { agreedSubject, type Subject } from '../language/subject';
+import { SIDES } from '@rates/contract';
+import { agreedSubject } from '../language/subject';
 import { checkLimit } from '../limits';
+import {
+  amountIn,
+  cellOf,
+  isName,
+  isValue,
+  rowSubject,
+  type Cell,
+} from './cells';
 import { gridsOf, type GridCell } from './grid';
+import { isPaired } from './headings';
 import { counterOf } from './layout';
 import type { Element } from './markup';
 import type { PlacedFigure, Sheet } from './sheet';
-
-interface Cell extends GridCell {
-  labels: Label[];
-  numbers: Amount[];
-  subject: Subject | undefined;
-  sides: Side[];
-  kind: Kind | undefined;
-  role: Label['role'];
-  isEmpty: boolean;
-  isLink: boolean;
-}
 
 /** A cell with more pieces than this lays out the page. */
 const FULLEST_CELL = 24;
@@ -35,21 +26,15 @@ export function readTables(sheet: Sheet, elements: Element[]): void {
     sheet.pieces,
     token => token.type === 'label' && token.label.sides.length > 0,
   );
-  for (const grid of gridsOf(
-    elements,
-    ({ start, end }) => sidesIn(start, end) > 0,
-  )) {
+  const hasSides = ({ start, end }: Element) => sidesIn(start, end) > 0;
+  for (const grid of gridsOf(elements, hasSides)) {
     let header: Cell[][] = [];
     let isBelowHeader = false;
     for (const gridRow of grid) {
-      if (
-        gridRow.some(
-          ({ element }) => element.end - element.start > FULLEST_CELL,
-        )
-      ) {
+      if (gridRow.some(isLayout)) {
         continue;
       }
-      const row = gridRow.map(cell => cellOf(sheet, cell));
+      const row = gridRow.map(cell => cellOf(sheet.pieces, cell));
       if (isHeadingRow(row, isBelowHeader)) {
         header = isBelowHeader
           ? [row]
@@ -63,43 +48,14 @@ export function readTables(sheet: Sheet, elements: Element[]): void {
   }
 }
 
-function cellOf({ pieces }: Sheet, { element, from, to }: GridCell): Cell {
-  const own = pieces.slice(element.start, element.end);
-  const tokens = own.map(piece => piece.token);
-  const labels = tokens.flatMap(t => (t.type === 'label' ? [t.label] : []));
-  const sides = [...new Set(labels.flatMap(label => label.sides))];
-  const isLink = own.some(piece => piece.isLink);
-  return {
-    element,
-    from,
-    to,
-    labels,
-    numbers: tokens.flatMap(t => (t.type === 'number' ? [t.amount] : [])),
-    subject: agreedSubject(labels.flatMap(label => label.subject ?? [])),
-    sides,
-    // A link that says "Transfer" leads elsewhere, unless it sorts a column.
-    kind:
-      isLink && sides.length === 0
-        ? undefined
-        : labels.map(kindOf).find(Boolean),
-    role: labels.find(label => label.role)?.role,
-    isEmpty: tokens.every(token => token.type === 'blank'),
-    isLink,
-  };
+function isLayout({ element }: GridCell): boolean {
+  return element.end - element.start > FULLEST_CELL;
 }
 
 function addPieces(set: Set<number>, { element }: Cell): void {
   for (let at = element.start; at < element.end; at++) {
     set.add(at);
   }
-}
-
-function isValue({ numbers, labels }: Cell): boolean {
-  return numbers.some(number => labels.length === 0 || !isUnitCount(number));
-}
-
-function isName(cell: Cell): cell is Cell & { subject: Subject } {
-  return !!cell.subject && cell.subject.code !== 'EGP' && !isValue(cell);
 }
 
 function isHeadingRow(row: Cell[], isBelowHeader: boolean): boolean {
@@ -119,7 +75,7 @@ function readRow(sheet: Sheet, row: Cell[], header: Cell[]): void {
   const above = (cell: GridCell) =>
     header.filter(({ from, to }) => from < cell.to && cell.from < to).reverse();
   const figures = linesUp(row, header) ? figuresOf(row, above) : undefined;
-  if (figures && figures.length > 0 && isPaired(figures)) {
+  if (figures && figures.length > 0 && addsUp(figures)) {
     const fresh = figures.filter(({ at }) => !sheet.settled.has(at));
     checkLimit('figures', sheet.figures.push(...fresh));
     row.forEach(cell => addPieces(sheet.settled, cell));
@@ -220,58 +176,11 @@ function figuresOf(
   return figures;
 }
 
-function amountIn({ numbers, isEmpty, labels }: Cell): Amount {
-  const hasOnlyLabel = labels.some(label => label.sides.length > 0);
-  return numbers.length > 0 || isEmpty || hasOnlyLabel
-    ? priceAmong(numbers)
-    : UNREADABLE;
-}
-
-/** The names before a cell, or after it in a row that leads with its prices. */
-function rowSubject(row: Cell[], cell: Cell): Subject | undefined {
-  const named = (cells: Cell[]) =>
-    agreedSubject(cells.flatMap(c => (isValue(c) ? [] : (c.subject ?? []))));
-  const runs: { names: Cell[]; from: number }[] = [];
-  row.forEach((each, at) => {
-    const run = runs.at(-1);
-    if (!isName(each)) {
-      return;
-    }
-    const last = run?.names.at(-1);
-    if (run && last && !row.slice(row.indexOf(last), at).some(isValue)) {
-      run.names.push(each);
-    } else {
-      runs.push({ names: [each], from: each.from });
-    }
-  });
-  const whole = named(row);
-  if (
-    whole?.code === 'EGP' &&
-    row.some(c => c.labels.some(label => label.unknown > 0))
-  ) {
-    return undefined;
-  }
-  if (runs.length < 2 || whole?.code !== 'other') {
-    return whole;
-  }
-  // Several currencies stand side by side.
-  const namesFollow = !row.some(
-    c => isValue(c) && c.from > (runs.at(-1)?.from ?? 0),
-  );
-  const run = namesFollow
-    ? runs.find(({ from }) => from > cell.from)
-    : runs.findLast(({ from }) => from < cell.from);
-  return run && named(run.names);
-}
-
 /**
- * Whether each kind has as many buys as sells, which spans that are missing or
- * wrong upset. One sell column may serve both "Cash buy" and "Transfer buy".
+ * Spans that are missing or wrong part a buy from its sell. But a row may hold
+ * one side alone, and one "Sell" may serve "Cash buy" and "Transfer buy".
  */
-function isPaired(figures: PlacedFigure[]): boolean {
-  const count = (side: Side, kind: Kind | undefined) =>
-    figures.filter(figure => figure.side === side && figure.kind === kind)
-      .length;
+function addsUp(figures: PlacedFigure[]): boolean {
   const isOneSided = SIDES.some(side =>
     figures.every(figure => figure.side === side),
   );
@@ -279,8 +188,6 @@ function isPaired(figures: PlacedFigure[]): boolean {
     figures.every(figure => (figure.side === side) === !figure.kind),
   );
   return (
-    isOneSided ||
-    (isSideShared && figures.length === 3) ||
-    figures.every(({ kind }) => count('buy', kind) === count('sell', kind))
+    isOneSided || (isSideShared && figures.length === 3) || isPaired(figures)
   );
 }

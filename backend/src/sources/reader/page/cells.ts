@@ -1,0 +1,99 @@
+// What a table's cell holds, and whose it is.
+import type { Side } from '@rates/contract';
+import { kindOf, type Kind, type Label } from '../language/labels';
+import {
+  isUnitCount,
+  priceAmong,
+  UNREADABLE,
+  type Amount,
+} from '../language/numbers';
+import { agreedSubject, type Subject } from '../language/subject';
+import type { GridCell } from './grid';
+import type { Piece } from './layout';
+
+export interface Cell extends GridCell {
+  labels: Label[];
+  numbers: Amount[];
+  subject: Subject | undefined;
+  sides: Side[];
+  kind: Kind | undefined;
+  role: Label['role'];
+  isEmpty: boolean;
+  isLink: boolean;
+}
+
+export function cellOf(pieces: Piece[], { element, from, to }: GridCell): Cell {
+  const own = pieces.slice(element.start, element.end);
+  const tokens = own.map(piece => piece.token);
+  const labels = tokens.flatMap(t => (t.type === 'label' ? [t.label] : []));
+  const sides = [...new Set(labels.flatMap(label => label.sides))];
+  const isLink = own.some(piece => piece.isLink);
+  return {
+    element,
+    from,
+    to,
+    labels,
+    numbers: tokens.flatMap(t => (t.type === 'number' ? [t.amount] : [])),
+    subject: agreedSubject(labels.flatMap(label => label.subject ?? [])),
+    sides,
+    // A link that says "Transfer" leads elsewhere, unless it sorts a column.
+    kind:
+      isLink && sides.length === 0
+        ? undefined
+        : labels.map(kindOf).find(Boolean),
+    role: labels.find(label => label.role)?.role,
+    isEmpty: tokens.every(token => token.type === 'blank'),
+    isLink,
+  };
+}
+
+export function isValue({ numbers, labels }: Cell): boolean {
+  return numbers.some(number => labels.length === 0 || !isUnitCount(number));
+}
+
+export function isName(cell: Cell): cell is Cell & { subject: Subject } {
+  return !!cell.subject && cell.subject.code !== 'EGP' && !isValue(cell);
+}
+
+export function amountIn({ numbers, isEmpty, labels }: Cell): Amount {
+  const hasOnlyLabel = labels.some(label => label.sides.length > 0);
+  return numbers.length > 0 || isEmpty || hasOnlyLabel
+    ? priceAmong(numbers)
+    : UNREADABLE;
+}
+
+/** Whose price a cell holds, by the names in its row. */
+export function rowSubject(row: Cell[], cell: Cell): Subject | undefined {
+  const whole = subjectOf(row);
+  if (whole?.code === 'EGP') {
+    // Beside a name that we do not know, the pound is only the unit.
+    const isAlone = row.every(({ labels }) =>
+      labels.every(label => label.unknown === 0),
+    );
+    return isAlone ? whole : undefined;
+  }
+  if (whole?.code !== 'other') {
+    return whole;
+  }
+  // Currencies may stand side by side, each before its prices or after them.
+  const namesLead = row.findIndex(isName) < row.findIndex(isValue);
+  // A second name after the last prices is not the start of another currency.
+  if (
+    namesLead &&
+    row.findLastIndex(isName) > row.findLastIndex(isValue) &&
+    !row.at(-1)?.isEmpty
+  ) {
+    return whole;
+  }
+  const at = row.indexOf(cell);
+  const outwards = namesLead ? row.slice(0, at).reverse() : row.slice(at);
+  const fromName = outwards.slice(Math.max(0, outwards.findIndex(isName)));
+  const end = fromName.findIndex(isValue);
+  return subjectOf(end < 0 ? fromName : fromName.slice(0, end));
+}
+
+function subjectOf(cells: Cell[]): Subject | undefined {
+  return agreedSubject(
+    cells.flatMap(cell => (isValue(cell) ? [] : (cell.subject ?? []))),
+  );
+}
