@@ -1,7 +1,7 @@
 // Each state of the two lookup screens, at three sizes, passes inspection.
 import { DAY } from '@rates/contract';
 import { beforeAll, describe, it } from 'vitest';
-import { airplaneMode } from './support/browser';
+import { airplaneMode, blockSocket } from './support/browser';
 import { inspectScreen } from './support/inspect';
 import { openCurrency } from './support/lookup';
 import { describeApp } from './support/suite';
@@ -41,6 +41,19 @@ describeApp('the lookup screens', app => {
       await page.reload();
       await page.getByText('لا يوجد اتصال').waitFor();
       await inspectScreen(page, `never-online-${size}`);
+    });
+
+    it('when the server has none', async () => {
+      const json = { now: 1, digest: '', readAges: {}, units: [] };
+      const page = await app.open({
+        ...options,
+        async prepare(fresh) {
+          await blockSocket(fresh);
+          await fresh.route(/\/sync/, route => route.fulfill({ json }));
+        },
+      });
+      await page.getByText('لا توجد أسعار بعد').waitFor();
+      await inspectScreen(page, `empty-${size}`);
     });
 
     it('with prices', async () => {

@@ -1,7 +1,7 @@
 // Reading and driving the Currency list and Bank rates.
 import type { Page } from 'playwright-core';
 
-export interface ShownBank {
+interface ShownBank {
   id: string;
   /** Null for a bank that is "not available". */
   buy: number | null;

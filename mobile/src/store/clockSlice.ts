@@ -5,7 +5,7 @@ import { isFiniteNumber, isRecord } from '../utils/guards';
 import { syncReplied } from './ratesSlice';
 import type { StoredForm } from './storedForm';
 
-export interface ClockState {
+interface ClockState {
   now: number;
   /** The phone's time when the server's was `now`. */
   phoneNow: number;

@@ -29,7 +29,7 @@ export interface SyncQuery {
 
 export type SyncOutcome = { reply: SyncReply } | { failure: FailureCause };
 
-export interface SyncIo {
+interface SyncIo {
   store: {
     getState(): { rates: RatesState; sync: SyncState };
     dispatch(action: UnknownAction): unknown;

@@ -34,7 +34,7 @@ export function clockText(time: number): string {
 }
 
 /** Day and month, and the year if it is not this one. */
-export function dateText(time: number, now: number): string {
+function dateText(time: number, now: number): string {
   const date = inCairo(time);
   const year = date.getUTCFullYear();
   const text = `${date.getUTCDate()} ${common.months[date.getUTCMonth()]}`;

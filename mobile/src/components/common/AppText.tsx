@@ -4,7 +4,7 @@ import { fonts, palette, textStyles, type TextVariant } from '../../theme';
 // Past this, a price no longer fits across a small phone.
 export const MAX_TEXT_SCALE = 2;
 
-export type TextTone = keyof typeof tones;
+type TextTone = keyof typeof tones;
 
 interface Props extends TextProps {
   variant?: TextVariant;
