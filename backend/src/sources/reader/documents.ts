@@ -88,6 +88,16 @@ function parseFeed(text: string): unknown {
   return data;
 }
 
+function hasPriceAttribute({ attributes }: Element): boolean {
+  for (const key in attributes) {
+    const text = attributes[key] ?? '';
+    if (mayHoldPrices(/^\s*[[{]/.test(text) ? text : key)) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /** Prices in scripts, and in attributes such as a converter's `data-buy`. */
 function dataIn(
   elements: Element[],
@@ -111,12 +121,8 @@ function dataIn(
           .join(' ')]: value ?? ownText(element),
       });
     }
-    const fields = Object.entries(element.attributes);
-    if (
-      fields.some(([key, text]) =>
-        mayHoldPrices(/^\s*[[{]/.test(text) ? text : key),
-      )
-    ) {
+    if (hasPriceAttribute(element)) {
+      const fields = Object.entries(element.attributes);
       records.push({
         ...Object.fromEntries(fields.filter(([key]) => key !== 'class')),
         text: ownText(element),

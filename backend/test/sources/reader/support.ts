@@ -21,7 +21,7 @@ export const row = (...cells: unknown[]) => `<tr>${tags('td', cells)}</tr>`;
 export const table = (...rows: string[]) => `<table>${rows.join('')}</table>`;
 export const divs = (...cells: unknown[]) => `<div>${tags('div', cells)}</div>`;
 
-export interface Rate {
+interface Rate {
   code: string;
   name: string;
   arabic: string;

@@ -3,7 +3,7 @@ import JSON5 from 'json5';
 import { checkLimit } from '../limits';
 import { mayHoldPrices } from './fields';
 
-export interface Literal {
+interface Literal {
   /** The variable or property that it is given to. */
   name: string;
   value: unknown;

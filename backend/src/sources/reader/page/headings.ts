@@ -10,7 +10,7 @@ export interface Heading {
   at: number;
 }
 
-export interface Header {
+interface Header {
   /** Each has a side or a role, or else all are kinds. */
   columns?: Heading[];
   /** Labels only the values that come next. */

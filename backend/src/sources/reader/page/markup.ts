@@ -12,6 +12,17 @@ export interface Element {
   end: number;
 }
 
+/** Can ignore an end tag, given the place of its name. */
+class SelectiveParser extends Parser {
+  ignores?: (start: number, end: number) => boolean;
+
+  override onclosetag(start: number, end: number): void {
+    if (!this.ignores?.(start, end)) {
+      super.onclosetag(start, end);
+    }
+  }
+}
+
 /** Every element in document order, led by a root of our own. */
 export function parseMarkup(
   text: string,
@@ -21,14 +32,7 @@ export function parseMarkup(
   const elements: [Element, ...Element[]] = [open];
   // A download that was cut short may end in the middle of a price.
   const whole = text.slice(0, text.lastIndexOf('>') + 1) || text;
-  class CellParser extends Parser {
-    override onclosetag(start: number, end: number): void {
-      if (xmlMode || !isStray(whole.slice(start, end).toLowerCase(), open)) {
-        super.onclosetag(start, end);
-      }
-    }
-  }
-  new CellParser(
+  const parser = new SelectiveParser(
     {
       onopentag(tag, attributes) {
         const element = elementOf(tag, attributes, open);
@@ -51,7 +55,10 @@ export function parseMarkup(
       },
     },
     { xmlMode },
-  ).end(whole);
+  );
+  parser.ignores = (start, end) =>
+    !xmlMode && isStray(whole.slice(start, end).toLowerCase(), open);
+  parser.end(whole);
   return elements;
 }
 

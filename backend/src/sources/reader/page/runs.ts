@@ -6,7 +6,7 @@ import { headingsOf, type Heading } from './headings';
 import { labelAt, type Piece } from './layout';
 import { closest, holds, isTitle } from './markup';
 
-export interface Run {
+interface Run {
   entry: Entry | undefined;
   headings: Heading[];
   values: Value[];
