@@ -52,7 +52,7 @@ describeApp('Gold', app => {
     ] as const) {
       await app.demo.setGold('k21', buy, sell + rise);
       await eventually(() => price.innerText()).toContain(
-        `${pounds(sell + rise)}\n${arrow}`,
+        `${pounds(sell + rise)} ${arrow}`,
       );
     }
   });

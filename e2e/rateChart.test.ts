@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@rates/contract';
+import { bankOf, DAY, HOUR, MINUTE, type BankId } from '@rates/contract';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 import { airplaneMode } from './support/browser';
@@ -7,8 +7,10 @@ import { describeApp, eventually, type AppSuite } from './support/suite';
 
 const WEEK = 7 * DAY;
 
-async function openChart(page: Page, bankId: string, currency = 'USD') {
+async function openChart(page: Page, bankId: BankId, currency = 'USD') {
   await page.getByTestId(`currency-${currency}`).click();
+  // The list draws only the rows in view.
+  await page.getByPlaceholder('ابحث عن بنك').fill(bankOf(bankId).nameAr);
   await page.getByTestId(`bank-${bankId}`).getByRole('button').first().click();
 }
 

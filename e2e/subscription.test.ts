@@ -43,7 +43,7 @@ describeApp('Subscription', app => {
     await page.getByRole('tab', { name: 'الذهب' }).click();
     await page.getByRole('tab', { name: 'العملات' }).click();
     await page.getByTestId('currency-USD').click();
-    await page.getByTestId('bank-cib').waitFor();
+    await page.getByPlaceholder('ابحث عن بنك').waitFor();
     expect(await ads(page).count()).toBe(0);
 
     await reinstall(page, app.demo.url);

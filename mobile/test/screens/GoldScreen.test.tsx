@@ -15,7 +15,7 @@ test('shows no gold price until one is read, then all five items', async () => {
   expect(row.getByText('6,335.00')).toBeOnTheScreen();
   expect(row.queryByText(/[↑↓]/)).toBeNull();
   expect(screen.getAllByTestId(/^gold-/)).toHaveLength(5);
-  expect(screen.getByTestId('gold-ounce')).toHaveTextContent(/سعر محسوب/);
+  expect(screen.getByTestId('gold-ounce')).toHaveTextContent(/محسوب/);
 
   fireEvent.press(screen.getByTestId('gold-k21'));
   expect(await screen.findByText('لا يوجد سجل كافٍ بعد')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '@rates/contract';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { I18nManager, StyleSheet } from 'react-native';
+import { Animated, I18nManager, StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
 import { renderApp, withDemo } from '../support/renderApp';
 
@@ -16,6 +16,8 @@ const CHANGES = [
 ];
 
 beforeAll(async () => {
+  // The chart fades its labels in for longer than a test lasts.
+  jest.spyOn(Animated, 'timing').mockReturnValue({ start() {}, stop() {} });
   for (const { after, buy, sell } of CHANGES) {
     await backend.demo.advanceClock(after);
     await backend.demo.setQuote('cib', 'USD', Number(buy), Number(sell));
