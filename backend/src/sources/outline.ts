@@ -27,6 +27,8 @@ export interface Outline {
 type Attributes = Record<string, string | undefined>;
 
 const CODE_TYPE = /^$|module|(java|ecma)script/i;
+// The parser slows with the square of the depth, and no real page is this deep.
+const MAX_DEPTH = 1000;
 const TOUCH_ICON_SIZE = 180;
 const FAVICON_SIZE = 16;
 
@@ -51,6 +53,7 @@ export function outlineOf(body: Uint8Array, contentType = ''): Outline {
     forwardsTo: null,
     hasScripts: false,
   };
+  let depth = 0;
   let openLink: PageLink | null = null;
   const describe = (text = '') => {
     if (openLink) {
@@ -59,7 +62,9 @@ export function outlineOf(body: Uint8Array, contentType = ''): Outline {
   };
   const onopentag = (tag: string, attributes: Attributes) => {
     const { href, src, title, alt, type = '' } = attributes;
-    if (tag === 'a' && href) {
+    if (++depth > MAX_DEPTH) {
+      parser.pause();
+    } else if (tag === 'a' && href) {
       openLink = { href, label: attributes['aria-label'] ?? title ?? '' };
       outline.links.push(openLink);
     } else if (tag === 'iframe' && src) {
@@ -77,11 +82,13 @@ export function outlineOf(body: Uint8Array, contentType = ''): Outline {
     }
   };
   const onclosetag = (tag: string) => {
+    depth--;
     if (tag === 'a') {
       openLink = null;
     }
   };
-  new Parser({ onopentag, ontext: describe, onclosetag }).end(
+  const parser = new Parser({ onopentag, ontext: describe, onclosetag });
+  parser.end(
     decodeBuffer(Buffer.from(body), {
       transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType)?.[1],
       defaultEncoding: 'utf-8',

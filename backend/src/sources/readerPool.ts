@@ -1,8 +1,10 @@
 // Parses pages off the main thread, where a stuck one can be stopped.
+import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND } from '@rates/contract';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { builtFile } from '../core/builtFile';
+import { messageOf } from '../core/errors';
 import type { Log } from '../core/log';
 import { ReadBreakdown } from './failures';
 import type { Limits } from './limits';
@@ -11,15 +13,17 @@ import type { PageBytes, ReadOutcome, ReadTask } from './readerWorker';
 import { SourceError } from './sourceError';
 import type { PageReading } from './types';
 
-// The second thread keeps the others moving while one page is stuck.
+// A thread costs some 35 MB, so the second runs only beside a stuck page.
 const THREADS = 2;
+const STUCK_AFTER_MS = 2 * SECOND;
 // Longer than the gap between staggered polls, so that one thread stays warm.
 const IDLE_MS = 15 * SECOND;
-const HEAP = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 8 };
+const HEAP = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 4 };
 
 export class ReaderPool {
-  // Queues here, so that a page's time limit starts with its turn.
-  private readonly inTurn = pLimit(THREADS);
+  // Pages queue here, so that a page's time limit starts with its turn.
+  private readonly oneByOne = pLimit(1);
+  private readonly onFreeThread = pLimit(THREADS);
   private readonly threads: Piscina;
   private closed = false;
 
@@ -60,20 +64,30 @@ export class ReaderPool {
   }
 
   private run<Result>(name: string, task: PageBytes): Promise<Result> {
-    return this.inTurn(async () => {
-      if (this.closed) {
-        throw new SourceError('unreachable', 'the collector is stopping');
-      }
-      const signal = AbortSignal.timeout(this.limits.readMs);
-      try {
-        return await this.threads.run(task, { name, signal });
-      } catch (error) {
-        throw new ReadBreakdown(
-          signal.aborted
-            ? `reading the page took over ${this.limits.readMs / SECOND} s`
-            : `reading the page failed: ${error}`,
-        );
-      }
+    return new Promise((resolve, reject) => {
+      void this.oneByOne(() => {
+        const result = this.onFreeThread(() => this.runNow<Result>(name, task));
+        return Promise.race([
+          result.then(resolve, reject),
+          pause(STUCK_AFTER_MS, null, { ref: false }),
+        ]);
+      });
     });
+  }
+
+  private async runNow<Result>(name: string, task: PageBytes): Promise<Result> {
+    if (this.closed) {
+      throw new SourceError('unreachable', 'the collector is stopping');
+    }
+    const signal = AbortSignal.timeout(this.limits.readMs);
+    try {
+      return await this.threads.run(task, { name, signal });
+    } catch (error) {
+      throw new ReadBreakdown(
+        signal.aborted
+          ? `reading the page took over ${this.limits.readMs / SECOND} s`
+          : `reading the page failed: ${messageOf(error)}`,
+      );
+    }
   }
 }

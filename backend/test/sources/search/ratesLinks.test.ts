@@ -69,3 +69,8 @@ it('reads a page in the old Arabic Windows encoding', () => {
   const page = Buffer.concat([Buffer.from('<a href="/p">'), words]);
   expect(picked(page, 'text/html; charset=windows-1256')).toEqual(['/p']);
 });
+
+it('keeps the links that come before a million levels of nesting', () => {
+  const page = link('/a') + '<div>'.repeat(1_000_000) + link('/b');
+  expect(picked(page)).toEqual(['/a']);
+});
