@@ -34,7 +34,9 @@ export const syncRoutes: Router = async (
             .string()
             .max(1000)
             .default('')
-            .describe('The hashes of the units held, joined by dots.'),
+            .describe(
+              'The hashes of the units held, joined by dots, or their digest.',
+            ),
           seen: z
             .string()
             .max(100)

@@ -125,7 +125,11 @@ describe('/sync', () => {
       units: [],
     });
 
+    const byDigest = `/sync?have=${first.digest}`;
+    expect((await backend.get(byDigest)).units).toEqual([]);
+
     await backend.show('cib', { USD: [48.25, 48.3] });
+    expect((await backend.get(byDigest)).units).toHaveLength(2);
     const { units, digest } = await backend.get(`/sync?have=${have}`);
     expect(units.map(unit => unit.id)).toEqual(['cib']);
     expect(digest).not.toBe(first.digest);

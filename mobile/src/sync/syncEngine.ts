@@ -62,6 +62,8 @@ export function createSyncEngine(io: SyncIo): SyncEngine {
   let cancelPoll = () => {};
   let stopped = false;
   let seen = held().digest;
+  // The digest of the last heartbeat since the last request.
+  let lastBeat: string | null = null;
   // What happened while the request was on its way.
   let askAgain = false;
   let heard: PriceNews[] = [];
@@ -104,7 +106,12 @@ export function createSyncEngine(io: SyncIo): SyncEngine {
       askAgain = false;
       heard = [];
       const askedFrom = held();
-      const have = Object.values(askedFrom.units).map(unit => unit.hash);
+      // One short name does for all 33 while the socket says that they match.
+      const have =
+        lastBeat !== null && lastBeat === askedFrom.digest
+          ? [lastBeat]
+          : Object.values(askedFrom.units).map(unit => unit.hash);
+      lastBeat = null;
       const outcome = await io.request({ have, seen });
       if (stopped) {
         return;
@@ -135,6 +142,7 @@ export function createSyncEngine(io: SyncIo): SyncEngine {
       }
       const { digest, now: seconds } = message;
       seen = digest;
+      lastBeat = message.type === 'beat' ? digest : lastBeat;
       store.dispatch(serverTimeHeard({ seconds, receivedAt: io.now() }));
       applyIfNext(message);
       // A failing server is asked once a beat, not once a price.

@@ -74,6 +74,15 @@ describe('live messages', () => {
     },
   );
 
+  test('let the next poll, and only that, send the digest alone', async () => {
+    app.engine.receive(beat('a'));
+    app.engine.refresh();
+    expect(app.requests[0].query.have).toEqual(['a']);
+    await app.answer('b', unit('cib', 2));
+    app.engine.refresh();
+    expect(app.requests[0].query.have).toEqual(['cib2']);
+  });
+
   test('wait for the request in flight, and ask again only if it fell short', async () => {
     app.engine.refresh();
     app.engine.receive(beat('b'));

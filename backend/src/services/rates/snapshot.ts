@@ -13,7 +13,7 @@ import {
 } from '@rates/contract';
 import type { Book, Hold, Market } from './book';
 
-// 42 bits each: an app's 33 hashes then fit a quiet minute's 1 KB.
+// 42 bits: too many to collide, and short enough to send 33 each minute.
 const HASH_LENGTH = 7;
 const UNIT_IDS: UnitId[] = [...BANK_IDS, GOLD_ID];
 const CODES = [...CURRENCY_CODES, ...GOLD_ITEMS];

@@ -10,12 +10,15 @@ function readAgesOf(listings: Iterable<Listing>, now: number) {
   );
 }
 
+/** The digest stands for every unit at once. */
 export function listingsNotIn(
-  { listings }: Snapshot,
+  { listings, digest }: Snapshot,
   hashes: Iterable<string>,
 ): Listing[] {
   const held = new Set(hashes);
-  return [...listings.values()].filter(({ unit }) => !held.has(unit.hash));
+  return held.has(digest)
+    ? []
+    : [...listings.values()].filter(({ unit }) => !held.has(unit.hash));
 }
 
 export function syncReply(
