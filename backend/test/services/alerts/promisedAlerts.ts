@@ -20,12 +20,15 @@ export class PromisedAlerts {
     readonly wallClock,
   ) {}
 
+  get followsCurrency() {
+    const { enabled, currencies } = this.choices ?? {};
+    return enabled && (this.code === 'USD' || currencies.includes(this.code));
+  }
+
   follows(bank) {
-    const { enabled, currencies, bankIds } = this.choices ?? {};
+    const { bankIds } = this.choices ?? {};
     return (
-      enabled &&
-      (this.code === 'USD' || currencies.includes(this.code)) &&
-      (bankIds.length === 0 || bankIds.includes(bank))
+      this.followsCurrency && (bankIds.length === 0 || bankIds.includes(bank))
     );
   }
 
@@ -47,7 +50,7 @@ export class PromisedAlerts {
       this.told[bank] =
         measures && this.follows(bank) ? (this.told[bank] ?? price) : undefined;
     }
-    if (!choices.enabled) {
+    if (!this.followsCurrency) {
       this.unacknowledged = null;
     }
   }
