@@ -1,18 +1,26 @@
-import { once } from 'node:events';
 import WebSocket from 'ws';
+
+function connectAs(url: string, deviceId: string): Promise<WebSocket> {
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/live`);
+  return new Promise((resolve, reject) => {
+    socket.on('error', reject);
+    socket.once('open', () =>
+      socket.send(JSON.stringify({ type: 'identify', deviceId, token: 'old' })),
+    );
+    // One lasting listener, since several frames can arrive in one tick.
+    socket.on('message', frame => {
+      if (String(frame).includes('unauthorized')) {
+        resolve(socket);
+      }
+    });
+  });
+}
 
 /** Opens every socket at once; each resolves when its `identify` is answered. */
 export function connectCrowd(url: string, size: number) {
   return Promise.all(
-    Array.from({ length: size }, async (_, index) => {
-      const socket = new WebSocket(`${url.replace('http', 'ws')}/live`);
-      await once(socket, 'message');
-      const deviceId = `phone-${index}`;
-      socket.send(JSON.stringify({ type: 'identify', deviceId, token: 'old' }));
-      while (!String(await once(socket, 'message')).includes('unauthorized')) {
-        // A price or a heartbeat came first.
-      }
-      return socket;
-    }),
+    Array.from({ length: size }, (_, index) =>
+      connectAs(url, `phone-${index}`),
+    ),
   );
 }
