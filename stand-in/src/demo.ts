@@ -1,13 +1,10 @@
 // `npm run demo`: the real service, fed over HTTP by the stand-in.
-import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Backend } from '../../backend/src/backend';
 import { createLog } from '../../backend/src/core/log';
 import { readSettings } from '../../backend/src/core/settings';
 import { startService } from '../../backend/src/service';
-import type { SourceId } from '../../backend/src/sources/types';
 import { launchOptions, runUntilStopped, type OnStop } from './launch';
 import { seedHistory } from './seedHistory';
 import { startStandIn } from './standIn';
@@ -21,14 +18,6 @@ function dataFolder(onStop: OnStop): string {
   const folder = mkdtempSync(join(tmpdir(), 'rates-demo-'));
   onStop(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
-}
-
-/** The service polls every source as it starts; asking again would double it. */
-async function firstRound({ board, collector }: Backend, since: number) {
-  const polledAt = (id: SourceId) => board.snapshot.market.get(id)?.attemptedAt;
-  while (collector.sourceIds.some(id => (polledAt(id) ?? 0) < since)) {
-    await once(board, 'refresh');
-  }
 }
 
 await runUntilStopped(async onStop => {
@@ -58,10 +47,9 @@ await runUntilStopped(async onStop => {
     await seedHistory(settings, log, scenario.state.startedAt);
   }
 
-  const since = scenario.now();
   const service = await startService(settings, { clock: scenario, log });
   onStop(() => service.stop());
   collect = () => service.collectNow();
-  await firstRound(service.backend, since);
+  await service.backend.collector.firstRound;
   return `App: ${service.url}\nStand-in: ${standIn.url}`;
 });
