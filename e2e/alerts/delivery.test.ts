@@ -5,6 +5,7 @@ import { blockSocket, type VisitOptions } from '../support/browser';
 import { describeApp, eventually } from '../support/suite';
 import {
   button,
+  editInstallation,
   masterSwitch,
   openAlertSettings,
   openSettings,
@@ -62,9 +63,7 @@ describeApp('alerts in the browser', app => {
 
     await raise('USD');
 
-    const { deviceId, token } = JSON.parse(
-      await page.evaluate('localStorage.alertInstallation'),
-    ).data;
+    const { deviceId, token } = await editInstallation(page);
     const inbox = await page.request.post(
       `${app.demo.url}/devices/${deviceId}/inbox`,
       { headers: { authorization: `Bearer ${token}` }, data: { ack: [] } },
@@ -132,10 +131,7 @@ describeApp('alerts in the browser', app => {
 
   it('registers again, unprompted, when the server has forgotten it', async () => {
     const page = await follow();
-    await page.evaluate(`
-      localStorage.alertInstallation =
-        localStorage.alertInstallation.replace('"token":"', '"token":"x');
-    `);
+    await editInstallation(page, { token: 'forgotten' });
     const resent = page.waitForResponse(
       reply => reply.url().endsWith('/prefs') && reply.ok(),
     );

@@ -60,6 +60,22 @@ export async function save(page: Page) {
   await page.getByText(/^تم (ال)?حفظ/).waitFor();
 }
 
+/** The stored installation, once `changes` have been written over it. */
+export function editInstallation(page: Page, changes = {}) {
+  return page.evaluate<{ deviceId: string; token: string }>(`
+    navigator.locks.request('alertInstallation', async () => {
+      const done = request =>
+        new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
+      const database = await done(indexedDB.open('lockstep'));
+      const entries = database.transaction('entries', 'readwrite').objectStore('entries');
+      const stored = JSON.parse(await done(entries.get('alertInstallation')));
+      Object.assign(stored.data, ${JSON.stringify(changes)});
+      await done(entries.put(JSON.stringify(stored), 'alertInstallation'));
+      return stored.data;
+    })
+  `);
+}
+
 interface Shown {
   title: string;
   body: string;

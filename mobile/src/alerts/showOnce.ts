@@ -12,6 +12,7 @@ const IDS_KEPT = 200;
 const shownForm: StoredForm<unknown[]> = {
   key: 'alertsShown',
   version: 1,
+  lockstep: true,
   defaults: [],
   parse: (data, version) =>
     version === 1 && Array.isArray(data) ? data : null,

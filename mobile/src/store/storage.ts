@@ -1,11 +1,16 @@
 // Reads and writes stored forms. It needs neither React nor the store, so a
 // background task can use it, and it never throws.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { lockstepStorage } from '../platform/lockstepStorage';
 import type { StoredForm } from './storedForm';
+
+function storageOf(form: StoredForm<unknown>) {
+  return form.lockstep ? lockstepStorage : AsyncStorage;
+}
 
 export async function loadStored<T>(form: StoredForm<T>): Promise<T> {
   try {
-    const text = await AsyncStorage.getItem(form.key);
+    const text = await storageOf(form).getItem(form.key);
     if (text === null) {
       return form.defaults;
     }
@@ -24,7 +29,7 @@ export async function saveStored<T>(
   try {
     const data = form.keep ? form.keep(value) : value;
     const text = JSON.stringify({ version: form.version, data });
-    await AsyncStorage.setItem(form.key, text);
+    await storageOf(form).setItem(form.key, text);
     return true;
   } catch {
     return false;

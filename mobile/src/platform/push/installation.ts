@@ -25,6 +25,7 @@ interface Installation extends DeviceIdentity {
 const form: StoredForm<Installation | null> = {
   key: 'alertInstallation',
   version: 1,
+  lockstep: true,
   defaults: null,
   parse: (data, version) =>
     version === 1 &&
