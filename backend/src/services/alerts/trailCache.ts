@@ -94,10 +94,10 @@ export class TrailCache {
     private readonly onMove: (codes: ReadonlySet<CurrencyCode>) => void,
   ) {}
 
-  /** At least as new as the board was at the call. Not for use in a transaction. */
+  /** As new as the board when it resolves. Not for use in a transaction. */
   current(): Promise<Trails> {
     return this.oneAtATime(async () => {
-      if (this.madeFrom !== this.board.snapshot) {
+      while (this.madeFrom !== this.board.snapshot) {
         await this.follow(this.board.snapshot);
       }
       return this.trails;
