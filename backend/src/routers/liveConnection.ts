@@ -2,6 +2,7 @@
 import {
   MAX_ACKS,
   type ClientMessage,
+  type RateAlert,
   type ServerMessage,
 } from '@rates/contract';
 import type { RawData, WebSocket } from 'ws';
@@ -21,6 +22,20 @@ const messageSchema: z.ZodType<ClientMessage> = z.discriminatedUnion('type', [
 
 export function encode(message: ServerMessage): Buffer {
   return Buffer.from(JSON.stringify(message));
+}
+
+// Thousands of sockets are due the same alert, as one shared object.
+const alertFrames = new WeakMap<RateAlert, Buffer>();
+
+function encodeOnce(message: ServerMessage): Buffer {
+  const alerts = message.type === 'alerts' ? message.alerts : [];
+  const lone = alerts.length === 1 ? alerts[0] : undefined;
+  if (!lone) {
+    return encode(message);
+  }
+  const frame = alertFrames.get(lone) ?? encode(message);
+  alertFrames.set(lone, frame);
+  return frame;
 }
 
 function decode(frame: RawData): ClientMessage | null {
@@ -61,7 +76,7 @@ export class LiveConnection {
   }
 
   send(message: ServerMessage): void {
-    this.sendFrame(encode(message));
+    this.sendFrame(encodeOnce(message));
   }
 
   /** An app that falls behind is cut off; it reconnects and calls `/sync`. */
