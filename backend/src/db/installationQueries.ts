@@ -91,13 +91,17 @@ export async function storeJournals(
 }
 
 export async function countInstallations(db: Db) {
-  return db
+  const count = db
     .selectFrom('installations')
-    .select(({ fn }) => [
-      fn.countAll<number>().as('installations'),
-      fn.count<number>('following').as('alertsOn'),
+    .select(({ fn }) => fn.countAll<number>().as('count'));
+  const { all, off } = await db
+    .selectNoFrom([
+      count.as('all'),
+      count.where(sql<boolean>`(following is null) = true`).as('off'),
     ])
+    .$castTo<{ all: number; off: number }>()
     .executeTakeFirstOrThrow();
+  return { installations: all, alertsOn: all - off };
 }
 
 /** Looks only at the keys that begin with `prefix`, to keep each step short. */

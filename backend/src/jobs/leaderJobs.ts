@@ -27,9 +27,9 @@ function startJobs(backend: Backend, { logos }: JobOptions): Job[] {
     repeat('history', HOUR, log, signal =>
       tidyHistory(db, clock.now(), signal),
     ),
-    repeat('clean-up', DAY, log, async () => {
+    repeat('clean-up', DAY, log, async signal => {
       await removeRejectionsBefore(db, clock.now() - REJECTIONS_KEPT_FOR);
-      await alerts.removeUnused();
+      await alerts.removeUnused(signal);
     }),
   ];
 }

@@ -9,6 +9,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('journal', 'text', column => column.notNull())
     .addColumn('seen_at', 'bigint', column => column.notNull())
     .execute();
+  // Counts installations without reading their rows.
+  await db.schema
+    .createIndex('installations_off')
+    .on('installations')
+    .expression(sql`(following is null)`)
+    .execute();
   await db.schema
     .createTable('alert_receipts')
     .addColumn('serial', 'bigint', column => column.primaryKey().notNull())

@@ -1,6 +1,6 @@
 // All that routes, sockets and jobs ask of alerts.
 import { randomUUID } from 'node:crypto';
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, type AlertChoices, type RateAlert } from '@rates/contract';
 import type { Clock } from '../../core/clock';
 import { Refusal } from '../../core/errors';
@@ -28,6 +28,8 @@ const TICK_MS = 250;
 // The app registers again by itself after a 401, so removal loses nothing.
 const KEPT_WITH_ALERTS_ON = 180 * DAY;
 const KEPT_WITH_ALERTS_OFF = 7 * DAY;
+// Removal reads every row, and first runs as a crowd reconnects after a restart.
+const REST_PER_WORK = 9;
 const MOST_WAITING_POLLS = 5000;
 
 interface Parts {
@@ -130,7 +132,7 @@ export class AlertService {
     return { ...stored, connected: this.dispatcher.connected };
   }
 
-  async removeUnused(): Promise<number> {
+  async removeUnused(signal?: AbortSignal): Promise<number> {
     const { database, clock } = this.parts;
     const seenBefore = {
       alertsOn: clock.now() - KEPT_WITH_ALERTS_ON,
@@ -141,8 +143,9 @@ export class AlertService {
     let removed = 0;
     for (let slice = 0; slice <= 0xff; slice++) {
       const prefix = slice.toString(16).padStart(2, '0');
+      const start = performance.now();
       removed += await removeInstallations(database.db, prefix, seenBefore);
-      await yieldToRequests();
+      await sleep((performance.now() - start) * REST_PER_WORK, 0, { signal });
     }
     return removed;
   }
