@@ -18,6 +18,20 @@ describeApp('the lookup screens', app => {
     await app.demo.advanceClock(2 * DAY);
   });
 
+  it('gives up on a request that is never answered, and offers a retry', async () => {
+    const page = await app.open({
+      async prepare(fresh) {
+        await blockSocket(fresh);
+        await fresh.route(/\/sync/, () => {}, { times: 1 });
+      },
+    });
+    await page.getByRole('progressbar').waitFor();
+
+    await page.getByRole('button', { name: 'أعد المحاولة' }).click();
+
+    await page.getByTestId('currency-USD').waitFor();
+  });
+
   describe.each(Object.entries(SIZES))('%s', (size, options) => {
     it('before there are prices', async () => {
       let answer;

@@ -9,11 +9,18 @@ interface Props {
   title: string;
   message?: string;
   action?: ComponentProps<typeof Button>;
+  /** For a list that is already on a card. */
+  borderless?: boolean;
 }
 
-export default function EmptyState({ title, message, action }: Props) {
+export default function EmptyState({
+  title,
+  message,
+  action,
+  borderless,
+}: Props) {
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, borderless && styles.borderless]}>
       <AppText variant="section" centered>
         {title}
       </AppText>
@@ -29,5 +36,6 @@ export default function EmptyState({ title, message, action }: Props) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: space.sm, paddingVertical: space.xl },
+  borderless: { borderWidth: 0 },
   action: { marginTop: space.sm },
 });

@@ -15,7 +15,9 @@ interface Props {
 /** The line above a list of `QuoteRow`s. */
 export default function QuoteHeading({ title, layout, sideNames }: Props) {
   const inColumns = layout.mode === 'columns';
-  const cell = inColumns ? { width: layout.columnWidth } : styles.fill;
+  const cell = inColumns
+    ? [styles.column, { width: layout.columnWidth }]
+    : styles.fill;
   return (
     <View style={[styles.heading, inColumns && styles.line]}>
       <AppText
@@ -43,6 +45,7 @@ export default function QuoteHeading({ title, layout, sideNames }: Props) {
 const styles = StyleSheet.create({
   heading: { paddingVertical: space.sm },
   line: { flexDirection: 'row', alignItems: 'center' },
+  column: { alignItems: 'flex-end' },
   fill: { flex: 1 },
   side: { paddingHorizontal: space.xs },
 });

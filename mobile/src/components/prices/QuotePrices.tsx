@@ -29,13 +29,10 @@ export default function QuotePrices({
   totals,
   ...shared
 }: QuotePricesProps) {
-  const cell = mode === 'columns' ? { width: columnWidth } : styles[mode];
+  const cell = [styles[mode], mode === 'columns' && { width: columnWidth }];
   if (!quote) {
     return (
-      <AppText
-        tone="secondary"
-        style={[styles.missing, mode === 'columns' && cell]}
-      >
+      <AppText tone="secondary" style={styles.missing}>
         {t('prices.unavailable')}
       </AppText>
     );
@@ -64,6 +61,8 @@ export default function QuotePrices({
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row' },
+  // From the left, so that prices of two and four decimals line up.
+  columns: { alignItems: 'flex-end' },
   stacked: { flex: 1 },
   lines: { alignSelf: 'stretch' },
   missing: { paddingHorizontal: space.xs },

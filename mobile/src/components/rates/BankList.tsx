@@ -105,7 +105,6 @@ export default function BankList({
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={header}
         ListEmptyComponent={nothingFound}
-        ListEmptyComponentStyle={styles.empty}
         refreshControl={<PullToRefresh />}
         maintainVisibleContentPosition={STAY_IN_PLACE}
         overrideProps={FIRST_DRAW}
@@ -120,6 +119,5 @@ export default function BankList({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, marginHorizontal: -space.md },
-  empty: { paddingVertical: space.md },
   content: { paddingHorizontal: space.md },
 });

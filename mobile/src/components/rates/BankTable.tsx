@@ -81,6 +81,7 @@ export default function BankTable({ currency, onOpenChart }: Props) {
           header={controlsScroll ? heading : undefined}
           nothingFound={
             <NothingFound
+              borderless
               title={t('rates.noBankFound')}
               onClear={() => setQuery('')}
             />

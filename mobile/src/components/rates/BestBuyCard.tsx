@@ -53,12 +53,7 @@ function BestBuyCard({ currency, onOpen }: Props) {
           {t('prices.unavailable')}
         </AppText>
       )}
-      <AppText
-        variant="caption"
-        tone="secondary"
-        numberOfLines={1}
-        style={styles.line}
-      >
+      <AppText variant="caption" tone="secondary" style={styles.line}>
         {bank && tied
           ? t('rates.tiedBanks', { bank })
           : (bank ?? t('rates.noBest'))}

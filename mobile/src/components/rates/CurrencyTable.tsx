@@ -1,4 +1,4 @@
-import type { CurrencyCode } from '@rates/contract';
+import { CURRENCY_CODES, type CurrencyCode } from '@rates/contract';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../i18n';
@@ -7,7 +7,7 @@ import {
   selectListHeading,
 } from '../../rates/currencyList';
 import { useAppSelector } from '../../store/hooks';
-import { space } from '../../theme';
+import { palette, space } from '../../theme';
 import { searchCurrencies } from '../../utils/search';
 import { usePainted } from '../../utils/usePainted';
 import AppText from '../common/AppText';
@@ -36,8 +36,8 @@ export default function CurrencyTable({ onOpen }: Props) {
   // Rows below the screen's edge wait for the second frame.
   const room = useWindowDimensions().height - HEIGHT_BESIDE_ROWS;
   const drawn = usePainted()
-    ? found
-    : found.slice(0, Math.max(1, Math.ceil(room / ROW_MIN_HEIGHT)));
+    ? CURRENCY_CODES
+    : CURRENCY_CODES.slice(0, Math.max(1, Math.ceil(room / ROW_MIN_HEIGHT)));
 
   return (
     <>
@@ -56,19 +56,19 @@ export default function CurrencyTable({ onOpen }: Props) {
           ))}
         </View>
       </View>
-      {found.length > 0 ? (
-        <Card divided>
-          <QuoteHeading title={heading} layout={layout} />
-          {drawn.map(currency => (
-            <CurrencyRow
-              key={currency}
-              currency={currency}
-              layout={layout}
-              onOpen={onOpen}
-            />
-          ))}
-        </Card>
-      ) : (
+      <Card style={[styles.rows, found.length === 0 && styles.hidden]}>
+        <QuoteHeading title={heading} layout={layout} />
+        {drawn.map(currency => (
+          // Hiding a row is quicker to undo than removing it.
+          <View
+            key={currency}
+            style={found.includes(currency) ? styles.row : styles.hidden}
+          >
+            <CurrencyRow currency={currency} layout={layout} onOpen={onOpen} />
+          </View>
+        ))}
+      </Card>
+      {found.length === 0 && (
         <NothingFound
           title={t('rates.noCurrencyFound')}
           onClear={() => setQuery('')}
@@ -80,6 +80,8 @@ export default function CurrencyTable({ onOpen }: Props) {
 
 const styles = StyleSheet.create({
   summary: { gap: space.sm },
+  rows: { paddingVertical: 0 },
+  row: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
   hidden: { display: 'none' },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -3,13 +3,14 @@ import EmptyState from '../common/EmptyState';
 
 interface Props {
   title: string;
+  borderless?: boolean;
   onClear(): void;
 }
 
-export default function NothingFound({ title, onClear }: Props) {
+export default function NothingFound({ onClear, ...look }: Props) {
   return (
     <EmptyState
-      title={title}
+      {...look}
       message={t('rates.searchAdvice')}
       action={{
         label: t('rates.clearSearch'),
