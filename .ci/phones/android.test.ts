@@ -1,7 +1,14 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { autolink, filesUnder, readText, readXml, run } from './project';
+import {
+  autolink,
+  filesUnder,
+  readText,
+  readXml,
+  run,
+  ROOT_COMPONENT,
+} from './project';
 
 const MAIN = 'android/app/src/main';
 const KOTLIN = `${MAIN}/java/app/bankrates/egypt`;
@@ -90,9 +97,11 @@ test('starts the app right-to-left, under its Arabic name', () => {
   expect(readText(`${KOTLIN}/MainApplication.kt`)).toMatch(
     /forceRTL\(this, true\)\s+loadReactNative/,
   );
-  expect(readText(`${KOTLIN}/MainActivity.kt`)).toContain(`= "${APP.name}"`);
+  expect(readText(`${KOTLIN}/MainActivity.kt`)).toContain(
+    `= "${ROOT_COMPONENT}"`,
+  );
   expect(readXml(`${MAIN}/res/values/strings.xml`)('string').text()).toBe(
-    APP.displayName,
+    APP.expo.name,
   );
 });
 

@@ -4,7 +4,14 @@ import { parse } from 'plist';
 import { PNG } from 'pngjs';
 import { expect, test } from 'vitest';
 import xcode from 'xcode';
-import { filesUnder, FONTS, MOBILE, readText, readXml } from './project';
+import {
+  filesUnder,
+  FONTS,
+  MOBILE,
+  readText,
+  readXml,
+  ROOT_COMPONENT,
+} from './project';
 
 const IOS = join(MOBILE, 'ios');
 const CATALOGUE = join(IOS, 'BankRates/Images.xcassets');
@@ -64,12 +71,12 @@ test('agrees with Android, the Podfile and package.json', () => {
 });
 
 test('starts the app right-to-left, under its Arabic name, with its fonts', () => {
-  expect(info.CFBundleDisplayName).toBe(APP.displayName);
+  expect(info.CFBundleDisplayName).toBe(APP.expo.name);
   expect(info.CFBundleLocalizations).toEqual(['ar']);
   expect(FONTS).not.toEqual([]);
   expect(info.UIAppFonts).toEqual(FONTS.map(font => `fonts/${font}`));
   expect(delegate).toMatch(
-    new RegExp(`forceRTL\\(true\\)[^]+withModuleName: "${APP.name}"`),
+    new RegExp(`forceRTL\\(true\\)[^]+withModuleName: "${ROOT_COMPONENT}"`),
   );
 
   const [scene] =

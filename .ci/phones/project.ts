@@ -52,3 +52,6 @@ export function scratchFolder(): string {
   afterAll(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
 }
+
+/** The name under which Expo's `registerRootComponent` registers the app. */
+export const ROOT_COMPONENT = 'main';
