@@ -2,16 +2,20 @@
 // the documents inside it.
 import type { Side } from '@rates/contract';
 import { SourceError } from '../sourceError';
-import { mayHoldPrices, readData, type DataReader } from './data/fields';
+import { dataIn } from './data/attributes';
+import { readData, type DataReader } from './data/fields';
 import { literalsIn, parseLiteral } from './data/literals';
 import { dataOf } from './data/xml';
 import type { PriceList } from './figures';
 import { layOut } from './page/layout';
 import { listsOf } from './page/lists';
-import { ownText, parseMarkup, type Element } from './page/markup';
+import { parseMarkup, type Element } from './page/markup';
+import { disarmMenus } from './page/menus';
+import { nameByMarkup } from './page/nameless';
 import { readSequence } from './page/sequence';
 import type { Sheet } from './page/sheet';
 import { readTables } from './page/tables';
+import { panesOf } from './page/tabs';
 
 export interface Document {
   lists: PriceList[];
@@ -68,13 +72,17 @@ function readEmbedded(
 
   const elements = parseMarkup(text, false);
   const inData = dataIn(elements, reader, readScript);
+  const pieces = layOut(elements[0]);
   const sheet: Sheet = {
-    pieces: layOut(elements[0]),
+    pieces,
+    panes: panesOf(pieces, elements),
     figures: [],
     settled: new Set(),
     headings: new Set(),
     columnKinds: new Map(),
   };
+  disarmMenus(sheet.pieces);
+  nameByMarkup(sheet, elements);
   readTables(sheet, elements);
   readSequence(sheet);
   return { lists: [...listsOf(sheet), ...inData], page: { sheet, elements } };
@@ -86,48 +94,4 @@ function parseFeed(text: string): unknown {
     throw new SourceError('unreadable', 'The JSON is damaged or cut short.');
   }
   return data;
-}
-
-function hasPriceAttribute({ attributes }: Element): boolean {
-  for (const key in attributes) {
-    const text = attributes[key] ?? '';
-    if (mayHoldPrices(/^\s*[[{]/.test(text) ? text : key)) {
-      return true;
-    }
-  }
-  return false;
-}
-
-/** Prices in scripts, and in attributes such as a converter's `data-buy`. */
-function dataIn(
-  elements: Element[],
-  reader: DataReader,
-  readScript: (script: string) => PriceList[],
-): PriceList[] {
-  const lists: PriceList[] = [];
-  const records: object[] = [];
-  for (const element of elements) {
-    if (element.tag === 'script' && mayHoldPrices(ownText(element))) {
-      readScript(ownText(element)).forEach(list => lists.push(list));
-    }
-    const { id = '', value } = element.attributes;
-    if (mayHoldPrices(id)) {
-      // As in `ctl00_lblUSDBuy`, of which the last parts are the field's name.
-      records.push({
-        [id
-          .replace(/^ctl\d+_/, '')
-          .split(/[_-]/)
-          .slice(-2)
-          .join(' ')]: value ?? ownText(element),
-      });
-    }
-    if (hasPriceAttribute(element)) {
-      const fields = Object.entries(element.attributes);
-      records.push({
-        ...Object.fromEntries(fields.filter(([key]) => key !== 'class')),
-        text: ownText(element),
-      });
-    }
-  }
-  return [...lists, ...readData(records, '', reader)];
 }

@@ -21,12 +21,14 @@ export interface ReadOptions {
   /** The approximate dollar rate, which settles units. */
   usd?: Ticks | undefined;
   contentType?: string | undefined;
+  /** The time of the read, which the prices' date never passes. */
+  now?: number | undefined;
 }
 
 /** Throws a `SourceError` where the page gives no reading at all. */
 export function readPage(
   body: Uint8Array,
-  { sourceId, usd, contentType }: ReadOptions,
+  { sourceId, usd, contentType, now = Date.now() }: ReadOptions,
 ): PageReading {
   const particulars = (sourceId && PARTICULARS[sourceId]) ?? {};
   const document = readDocument(
@@ -54,7 +56,7 @@ export function readPage(
     readings,
     // An ounce in dollars is no fault: the collector works one out in pounds.
     skipped: skipped.filter(({ code }) => code !== 'ounce'),
-    datedAt: page ? dateOfPrices(page.sheet, particulars) : null,
+    datedAt: page ? dateOfPrices(page.sheet, particulars, now) : null,
   };
 }
 

@@ -1,6 +1,6 @@
 // The date of a page's prices. A wrong old one would make a bank stale, so a
 // stamp that may be the page's own, such as "Last updated", is not enough.
-import { CAIRO_TIME_ZONE, foldText } from '@rates/contract';
+import { CAIRO_TIME_ZONE, DAY, foldText } from '@rates/contract';
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat.js';
 import timezone from 'dayjs/plugin/timezone.js';
@@ -28,10 +28,13 @@ const STAMP =
   /(\d{1,4}[-/.]\d\d?[-/.]\d{2,4}|\d\d?[ -][a-z]{3,9},?[ -]\d{4})(?: (?:- )?(\d\d?):(\d\d)(?::(\d\d))? ?(pm|am|م|ص)?)?/;
 /** How many pieces of text may stand between the date and the prices. */
 const FARTHEST = 25;
+/** Prices may be dated for the next working day, which Eid can put far off. */
+const FARTHEST_AHEAD = 10 * DAY;
 
 export function dateOfPrices(
   { pieces, figures }: Sheet,
   habits: DateHabits,
+  now: number,
 ): number | null {
   const places = figures.map(figure => figure.at).sort((a, b) => a - b);
   const times: number[] = [];
@@ -58,8 +61,14 @@ export function dateOfPrices(
       times.push(...timesOf(stamp, habits));
     }
   });
+  const past = times.filter(time => time <= now + FARTHEST_AHEAD);
   // Of a day and a month that could be either way round, the later is safe.
-  return times.length > 0 ? times.reduce((a, b) => Math.max(a, b)) : null;
+  return past.length > 0
+    ? Math.min(
+        now,
+        past.reduce((a, b) => Math.max(a, b)),
+      )
+    : null;
 }
 
 function timesOf(stamp: RegExpExecArray, { isDayFirst }: DateHabits): number[] {

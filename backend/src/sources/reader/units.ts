@@ -37,6 +37,8 @@ const WORTH: Record<PriceCode, number> = {
  * and too narrow for a price to fit in two units.
  */
 const LEEWAY = 2.5;
+/** How far a currency drifts from its rough worth. */
+const DRIFT = 1.35;
 /** Gold moves against the dollar far more than currencies do. */
 const GOLD_LEEWAY = 5;
 /** With no hint. The dollar has not been below 7 pounds since 2014. */
@@ -71,9 +73,10 @@ function candidatesOf({ subject, amount }: Priced, divisor: number): number[] {
 export function poundsOf(
   figure: Priced,
   { divisor, dollar }: Scale,
+  leeway = LEEWAY,
 ): number | undefined {
   return candidatesOf(figure, divisor).find(pounds =>
-    isNear(pounds, WORTH[figure.subject.code] * dollar, LEEWAY),
+    isNear(pounds, WORTH[figure.subject.code] * dollar, leeway),
   );
 }
 
@@ -92,7 +95,7 @@ export function scaleOf(
   const codesOf = (list: Priced[]) =>
     new Set(list.map(f => f.subject.code)).size;
 
-  let best: (Scale & { support: number; doubt: number }) | undefined;
+  let best: (Scale & Record<'support' | 'close' | 'doubt', number>) | undefined;
   for (const divisor of [1, PIASTRES]) {
     for (const voter of voters) {
       const { code } = voter.subject;
@@ -102,24 +105,32 @@ export function scaleOf(
           continue;
         }
         const support = codesOf(voters.filter(f => poundsOf(f, scale)));
+        const close = codesOf(voters.filter(f => poundsOf(f, scale, DRIFT)));
         const doubt = hint ? Math.abs(Math.log(scale.dollar / hint)) : 0;
         // A lone price a hundred times too large is a typo, not piastres.
         const isBorneOut =
           divisor === 1 || (support > 1 && isCurrencyCode(code));
-        if (
-          isBorneOut &&
-          (!best ||
-            support > best.support ||
-            (support === best.support && doubt < best.doubt))
-        ) {
-          best = { ...scale, support, doubt };
+        const gain = best
+          ? close - best.close || support - best.support || best.doubt - doubt
+          : 1;
+        if (isBorneOut && gain > 0) {
+          best = { ...scale, support, close, doubt };
         }
       }
     }
   }
   const needed =
     codesOf(voters) / 2 + (hint && codesOf(voters) === 2 ? 0 : 0.5);
-  return best && best.support >= needed ? best : undefined;
+  const crossRates = codesOf(voters.filter(isPerDollar));
+  return best && best.support >= needed && best.close >= crossRates
+    ? best
+    : undefined;
+}
+
+/** A dollar buys about as many kroner or yuan as one of them costs in pounds. */
+function isPerDollar({ subject: { code }, amount }: Priced): boolean {
+  const perDollar = (code === 'JPY' ? 100 : 1) / WORTH[code];
+  return isNear(amount.value, perDollar, DRIFT);
 }
 
 function isLikely(dollar: number, code: PriceCode, hint: number | undefined) {

@@ -16,11 +16,22 @@ type Fields = Record<string, unknown>;
 
 const LONGEST_NAME = 60;
 const NUMBER_OR_ADDRESS = /^[\d.]*$|\.\w{3,4}$|^\/|:\/\//;
+const SETTING = /default|selected/i;
 /** As in `{fields: {currency: {value: "USD"}}}`. */
 const DEEPEST_NAME = 3;
 
 export function isFields(value: unknown): value is Fields {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** Drupal puts each field in a list of one. */
+export function unwrapped(value: unknown): unknown {
+  const [only, ...others] = Array.isArray(value) ? value : [];
+  return others.length === 0 &&
+    isFields(only) &&
+    Object.keys(only).join() === 'value'
+    ? only
+    : value;
 }
 
 /** Inside a field with this label. */
@@ -34,7 +45,10 @@ export function described(
   fields: Fields,
   labelOfKey: (key: string) => Label,
 ): Context {
-  const own = labelsOfStrings(fields, 0);
+  const own = [
+    ...labelsOfStrings(fields, 0),
+    ...labelsOfFlags(fields, labelOfKey),
+  ];
   const direct = subjectAmong(own);
   const inner = within(
     outer,
@@ -78,11 +92,35 @@ function onlyKind({ kinds }: Label): Kind | undefined {
   return kinds.length === 1 ? kinds[0] : undefined;
 }
 
+/** As in `isCash: false`. */
+function labelsOfFlags(
+  fields: Fields,
+  labelOfKey: (key: string) => Label,
+): Label[] {
+  return Object.entries(fields).flatMap(([key, value]) => {
+    const [, quality] = /^is_?(\w+)$/i.exec(key) ?? [];
+    if (typeof value !== 'boolean' || !quality) {
+      return [];
+    }
+    const kind = onlyKind(labelOfKey(quality));
+    if (kind === 'cash' || kind === 'transfer') {
+      return [labelOf((kind === 'cash') === value ? 'cash' : 'transfer')];
+    }
+    const isWithdrawn =
+      /^(?:active|deleted)$/i.test(quality) &&
+      value === /deleted/i.test(quality);
+    return isWithdrawn ? [labelOf('old')] : [];
+  });
+}
+
 function labelsOfStrings(fields: Fields, levels: number): Label[] {
-  return Object.values(fields).flatMap(value => {
+  return Object.entries(fields).flatMap(([key, field]) => {
+    const value = unwrapped(field);
     if (typeof value === 'string') {
       const isName =
-        value.length <= LONGEST_NAME && !NUMBER_OR_ADDRESS.test(value);
+        value.length <= LONGEST_NAME &&
+        !NUMBER_OR_ADDRESS.test(value) &&
+        !SETTING.test(key);
       return isName ? [labelOf(foldText(value))] : [];
     }
     return levels > 0 && isFields(value)

@@ -5,7 +5,7 @@ import { labelOfName, type Label } from '../language/labels';
 import { BLANK, UNREADABLE, type Amount } from '../language/numbers';
 import { tokensOf } from '../language/tokens';
 import { checkLimit } from '../limits';
-import { described, isFields, under, type Context } from './context';
+import { described, isFields, under, unwrapped, type Context } from './context';
 
 export interface DataReader {
   /** Fields whose names say nothing, and the side that each is known to be. */
@@ -66,7 +66,7 @@ export function readData(
       rowsAsObjects(value).forEach(item => visit('', item, context, depth + 1));
     } else if (isFields(value)) {
       Object.entries(value).forEach(([field, item]) =>
-        visit(field, item, context, depth + 1),
+        visit(field, unwrapped(item), context, depth + 1),
       );
     } else if (typeof value === 'string' && /[<{]/.test(value)) {
       (mayHoldPrices(value) ? reader.readText(value, key) : []).forEach(list =>

@@ -1,7 +1,13 @@
 // Names a currency from its code, or from a unit and a place in any order.
 import { CURRENCY_CODES, type CurrencyCode } from '@rates/contract';
 import { isMisspelling, wordList } from './spelling';
-import { agreedSubject, CERTAINTY, POUND, type Subject } from './subject';
+import {
+  agreedSubject,
+  CERTAINTY,
+  POUND,
+  UNLISTED,
+  type Subject,
+} from './subject';
 
 type Code = CurrencyCode | 'EGP';
 
@@ -149,7 +155,7 @@ export function nameCurrency(words: string[]): {
     } else if (unit) {
       units.add(unit);
     } else if (OTHER_CODES.has(word) && (word !== 'try' || words.length < 3)) {
-      subjects.push({ code: 'other', certainty: CERTAINTY.named });
+      subjects.push(UNLISTED);
     } else {
       rest.push(word);
     }
@@ -177,7 +183,7 @@ export function nameCurrency(words: string[]): {
       unit !== 'pound' &&
       [...named, ...units].some(other => other !== unit && other !== 'pound')
     ) {
-      subjects.push({ code: 'other', certainty: CERTAINTY.named });
+      subjects.push(UNLISTED);
     }
     subjects.push(
       isStranger ? { code: 'other', certainty: CERTAINTY.stranger } : bare,

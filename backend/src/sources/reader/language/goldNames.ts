@@ -19,6 +19,10 @@ export function joinKarats(folded: string): string {
   );
 }
 
+export function namesMetal(words: string[]): boolean {
+  return words.some(word => GOLD.includes(word) || SILVER.includes(word));
+}
+
 export function nameGold(words: string[]): Subject | undefined {
   const has = (list: string[]) => words.some(word => list.includes(word));
   const karat = words.find(word => /^k\d+$/.test(word));

@@ -1,13 +1,16 @@
 // What a few words say about the numbers near them.
 import { foldText, type Side } from '@rates/contract';
 import { nameCurrency } from './currencyNames';
-import { nameGold } from './goldNames';
+import { nameGold, namesMetal } from './goldNames';
 import { spaceOut } from './spelling';
-import { CERTAINTY, type Subject } from './subject';
+import { CERTAINTY, UNLISTED, type Subject } from './subject';
 import { isMeaningful, mendAll, senseOf, type Sense } from './vocabulary';
 
-/** `other` prices, such as cheques' or yesterday's, are never used. */
-export type Kind = 'cash' | 'transfer' | 'other';
+/**
+ * `other` prices, such as cheques' or yesterday's, are never used. `reference`
+ * prices are the central bank's or the market's.
+ */
+export type Kind = 'cash' | 'transfer' | 'reference' | 'other';
 
 export interface Label {
   subject?: Subject | undefined;
@@ -41,6 +44,10 @@ const REWORDINGS: [RegExp, string][] = [
   [/oppositesell/g, 'buy'],
   // A converter and foreign exchange, not transfers and cash.
   [/تحويل (?:ال)?عمل(?:ه|ات)|النقد الاجنبي/g, 'currency'],
+  [/['’]s\b/g, ''],
+  // A remark, not a banknote.
+  [/^(?:please |important )?note\b(?! (?:buy|sell|rate))/g, 'remark'],
+  [/[%٪](?<=(?:buy|sell|bid|offer|ask|شراء|بيع).{1,12})/g, ' interest '],
   // A page of both is still a page of exchange rates.
   [
     /(?:exchange|fx)(?: rates)? (?:and|&) interest|interest(?: rates)? (?:and|&) (?=exchange|fx|foreign)|(?<=الصرف )و ?(?:اسعار )?(?:الفايده|العايد)/g,
@@ -73,9 +80,13 @@ function kindsAmong(senses: Sense[]): Kind[] {
     }
     return sense === 'transfer' ? [sense] : [];
   });
-  return kinds.length === 0 && senses.includes('instrument')
-    ? ['other']
-    : [...new Set(kinds)];
+  if (kinds.length > 0) {
+    return [...new Set(kinds)];
+  }
+  if (senses.includes('instrument')) {
+    return ['other'];
+  }
+  return senses.includes('reference') ? ['reference'] : [];
 }
 
 export function labelOf(folded: string): Label {
@@ -93,6 +104,10 @@ export function labelOf(folded: string): Label {
   const { subject, unknown } = gold
     ? { subject: gold, unknown: 0 }
     : nameCurrency(names);
+  // "Silver (USD)" is no price of the dollar.
+  if (!gold && subject && subject.code !== 'EGP' && namesMetal(names)) {
+    return { subject: UNLISTED, sides: [], kinds: [], unknown: 0 };
+  }
   const isAboutRates = senses.includes('rate');
   if (unknown > MOST_UNKNOWN) {
     // It may still be a long title.
@@ -104,7 +119,7 @@ export function labelOf(folded: string): Label {
   ];
   // "Rates against the dollar" are not prices in pounds.
   const [, base] =
-    /(?:^| )(?:against|vs|versus|in|مقابل) (.+)/.exec(folded) ?? [];
+    /(?:^| )(?:against|vs|versus|in|مقابل|امام) (.+)/.exec(folded) ?? [];
   if (!gold && base && isForeignBase(base)) {
     return { sides, kinds: ['other'], isAboutRates, unknown };
   }
@@ -143,8 +158,31 @@ export function labelOfName(identifier: string): Label {
   return labelOf(foldText(spaceOut(identifier)));
 }
 
+/** Most of an element's classes say nothing, and must not drown the rest. */
+export function labelOfClasses(classes: string): Label {
+  const words = mendAll(wordsOf(foldText(spaceOut(classes))));
+  return labelOf(
+    words.filter(word => isMeaningful(word) && word !== 'card').join(' '),
+  );
+}
+
 export function onlySide(label: Label | undefined): Side | undefined {
   return label?.sides.length === 1 ? label.sides[0] : undefined;
+}
+
+/** Holds words that are no heading, and may be a currency or a menu's item. */
+export function isStrange(label: Label | undefined): boolean {
+  return !!label && label.unknown > 0 && label.sides.length === 0;
+}
+
+/** The currency or gold that a label names. The pound is only ever a unit. */
+export function nameIn(label: Label | undefined): Subject | undefined {
+  return label?.subject?.code === 'EGP' ? undefined : label?.subject;
+}
+
+/** A known heading may be wordy about cash or transfers, but not about loans. */
+export function asHeading(label: Label): Label {
+  return label.kinds.includes('other') ? label : { ...label, unknown: 0 };
 }
 
 /** A price for both cash and transfers is a cash price. */

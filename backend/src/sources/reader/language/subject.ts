@@ -22,6 +22,7 @@ export interface Subject {
 }
 
 export const POUND: Subject = { code: 'EGP', certainty: CERTAINTY.pound };
+export const UNLISTED: Subject = { code: 'other', certainty: CERTAINTY.named };
 
 export function surest(subjects: Subject[]): Subject[] {
   const top = subjects.reduce((max, s) => Math.max(max, s.certainty), 0);

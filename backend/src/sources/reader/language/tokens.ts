@@ -1,6 +1,7 @@
 // Splits a run of text into labels and the values between them.
 import { foldText } from '@rates/contract';
 import { joinKarats } from './goldNames';
+import { splitHeaderLine } from './headerLine';
 import { labelOf, type Label } from './labels';
 import {
   amountOf,
@@ -25,7 +26,7 @@ const MONTH =
   '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|يناير|فبراير|مارس|ابريل|مايو|يونيو|يوليو|اغسطس|سبتمبر|اكتوبر|نوفمبر|ديسمبر)[a-z]{0,6}';
 const ASIDES = [
   /\d{1,4}(?:\/\d\d?\/|-\d\d?-|\.\d\d?\.)\d{2,4}(?![\d.])/.source,
-  `\\d\\d?[ -]${MONTH},?[ -]\\d{4}|\\b${MONTH} \\d\\d?,? \\d{4}`,
+  `\\d\\d?[ -]${MONTH}(?:,?[ -]\\d{4}|-\\d\\d)|\\b${MONTH} \\d\\d?,? \\d{4}`,
   /\d\d?:\d\d(?::\d\d)?(?![\d.])(?: ?[ap]m\b)?/.source,
   /[-+]?\d[\d.,]{0,12} ?[%٪]|\+ ?\d[\d.,]*/.source,
 ].join('|');
@@ -95,7 +96,9 @@ function labelsOf(words: string): Token[] {
     if (at > 0 && NOTHING.test(part.trim())) {
       tokens.push(BLANK_TOKEN);
     } else if (HAS_WORDS.test(part)) {
-      tokens.push({ type: 'label', label: labelOf(part) });
+      for (const heading of splitHeaderLine(part)) {
+        tokens.push({ type: 'label', label: labelOf(heading) });
+      }
     }
   });
   return tokens;

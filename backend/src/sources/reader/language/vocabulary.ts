@@ -5,17 +5,18 @@ import { GOLD_WORDS } from './goldNames';
 import { nearest, stemOf, wordList } from './spelling';
 
 const SENSES = {
-  buy: 'buy buys buying bid purchase purchases purchasing شراء وشراء شرا يشتري نشتري مشتري',
-  sell: 'sell sells selling ask offer sale sales بيع وبيع يبيع نبيع مبيع',
+  buy: 'buy buys buying bought bid purchase purchases purchasing شراء شرا يشتري نشتري مشتري',
+  sell: 'sell sells selling sold ask offer sale sales بيع يبيع نبيع مبيع مباع',
   cash: 'cash banknote banknotes note notes bn نقد نقدي نقدا نقدية بنكنوت كاش',
   transfer:
-    'transfer transfers cashless noncash remittance remittances wire tt trf trans telegraphic تحويل تحويلات حوالة حوالات',
+    'transfer transfers cashless noncash remittance remittances wire tt tr trf trans telegraphic تحويل تحويلات تحاويل حوالة حوالات',
   /** A third kind of price, unless it is named along with cash or transfers. */
   instrument:
-    'cheque cheques check checks draft drafts tc card cards travellers travelers شيك شيكات بطاقات سياحية',
+    'cheque cheques check checks chq draft drafts tc card cards traveller travellers traveler travelers شيك شيكات بطاقات سياحية',
   /** Not today's exchange rate at all. */
   unrelated:
-    'previous prev old yesterday historical forward interest deposit deposits certificate certificates loan loans fund صندوق libor cross customs سابق سابقة أمس آجل آجلة فائدة عائد ودائع شهادات جمركي',
+    'previous prev old yesterday history historical archive forward interest deposit deposits certificate certificates loan loans fund صندوق libor cross customs سابق سابقة أمس أرشيف آجل آجلة فائدة عائد ودائع شهادات جمركي',
+  reference: 'cbe central interbank مركزي انتربنك',
   /** A column of numbers that are not prices to deal at. */
   measure:
     'change chg diff difference variation spread margin high low min max open close limit fee fees commission percent percentage trend تغير تغيير فرق فجوة أعلى أدنى عمولة نسبة',
@@ -24,7 +25,7 @@ const SENSES = {
   not: 'non غير',
   rate: 'rate rates price prices سعر أسعار',
   filler:
-    'against vs versus in مقابل exchange foreign fx forex currency currencies name code symbol iso value amount bank we our the of for and to from at as on today daily current latest last update updated date time spot official client customer customers united arab arabia great new gram ' +
+    'against vs versus in مقابل أمام exchange foreign fx forex currency currencies name code symbol iso value amount bank we our the of for and to from at as on today daily current latest last update updated date time spot official client customer customers united arab arabia great new gram type incoming outgoing inward outward transactions ' +
     'piastre piastres piaster piasters pt قرش قروش عملة عملات صرف أجنبي أجنبية اسم رمز كود بنك اليوم آخر تحديث تاريخ من إلى في و أوراق عميل عملاء جرام عيار',
 };
 export type Sense = keyof typeof SENSES;
@@ -55,6 +56,9 @@ export function isKnownWord(word: string): boolean {
 function splitCompound(word: string): string[] | undefined {
   if (KNOWN.has(stemOf(word))) {
     return [stemOf(word)];
+  }
+  if (word.startsWith('و') && SENSE_OF.has(word.slice(1))) {
+    return [word.slice(1)];
   }
   for (let cut = word.length - 3; cut >= 2; cut--) {
     const head = word.slice(0, cut);

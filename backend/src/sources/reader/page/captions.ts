@@ -1,36 +1,48 @@
 // Finds the kind of a list whose columns do not give it: from a caption, a tab
 // or a name in the markup.
-import { kindOf, labelOfName, type Kind } from '../language/labels';
+import { asHeading, kindOf, labelOfName, type Kind } from '../language/labels';
 import { labelAt, type Piece } from './layout';
 import { closest, holds, isTitle, type Element } from './markup';
 import type { Sheet } from './sheet';
+import type { Tab } from './tabs';
 
-export interface Caption {
-  kind: Kind;
-  piece: Piece;
+export interface Caption extends Tab {
   at: number;
 }
 
 const FARTHEST_CAPTION = 40;
-const TAB_ATTRIBUTES = [
-  'href',
-  'aria-controls',
-  'data-target',
-  'data-bs-target',
-  'data-tab',
-];
+const BREADCRUMBS = /\p{L}\s*[>»›]\s*\p{L}/u;
+
+function isInTitle({ box }: Piece): boolean {
+  return isTitle(box) || (box.tag === 'a' && isTitle(box.parent ?? box));
+}
 
 function captionAt(sheet: Sheet, at: number): Caption | undefined {
   const label = labelAt(sheet.pieces, at);
   const piece = sheet.pieces[at] as Piece;
-  const isLongTitle =
-    label?.isAboutRates && isTitle(piece.box) && !label.kinds.includes('other');
-  const kind = kindOf(isLongTitle ? { ...label, unknown: 0 } : label);
+  if (!label) {
+    return undefined;
+  }
+  const isLongTitle = label.isAboutRates && isInTitle(piece);
+  const kind = kindOf(isLongTitle ? asHeading(label) : label);
   const isCaption =
-    label?.sides.length === 0 &&
+    (label.sides.length === 0 || (label.sides.length === 2 && isLongTitle)) &&
     (label.subject?.code ?? 'EGP') === 'EGP' &&
-    !sheet.headings.has(at);
+    !sheet.headings.has(at) &&
+    !BREADCRUMBS.test(piece.text);
   return kind && isCaption ? { kind, piece, at } : undefined;
+}
+
+/** What stands between a caption and the list that it may be for. */
+interface Passed {
+  /** A title about rates that opens a section. */
+  heading: boolean;
+  title: boolean;
+  prose: boolean;
+  link: boolean;
+  /** The list's own header, and then any numbers above that. */
+  header: boolean;
+  numbers: number;
 }
 
 /** The caption between two pieces, or a strip of tabs, or nothing. */
@@ -39,99 +51,147 @@ export function captionsBetween(
   after: number,
   before: number,
 ): Caption[] {
-  let isPastOtherMatter = false;
-  let isPastTitle = false;
-  for (
-    let at = before - 1;
-    at > Math.max(after, before - FARTHEST_CAPTION);
-    at--
-  ) {
-    const { box, isLink, text } = sheet.pieces[at] as Piece;
+  const passed: Passed = {
+    heading: false,
+    title: false,
+    prose: false,
+    link: false,
+    header: false,
+    numbers: 0,
+  };
+  const farthest = Math.max(after, before - FARTHEST_CAPTION);
+  for (let at = before - 1; at > farthest; at--) {
+    const { box, isLink, text, token } = sheet.pieces[at] as Piece;
     const label = labelAt(sheet.pieces, at);
     const caption = captionAt(sheet, at);
-    if (caption) {
-      const strip = stripEndingAt(sheet, caption);
-      if (strip.length > 1) {
-        return strip;
-      }
-      // A menu's "Transfers", or another section's, says nothing of this list.
-      const isInMenu =
-        !isTitle(box) &&
-        ((box.tag === 'li' && !holds(box.parent ?? box, before)) ||
-          !!captionAt(sheet, at - 1));
-      const isNearAndPlain = !isPastOtherMatter && label?.unknown === 0;
-      const isOurs =
-        !isLink &&
-        !isInMenu &&
-        (label?.isAboutRates || isNearAndPlain) &&
-        !(isPastTitle && caption.kind === 'other');
-      if (isOurs) {
-        return [caption];
-      }
+    const strip = caption ? stripEndingAt(sheet, caption) : [];
+    if (strip.length > 1) {
+      return strip;
+    }
+    if (
+      caption &&
+      !isInMenu(sheet, caption, before) &&
+      reaches(sheet, caption, before, passed)
+    ) {
+      return [caption];
     }
     if (box.tag === 'h1' && label) {
       break;
     }
-    isPastOtherMatter ||=
-      !!label &&
-      (label.unknown > 2 ||
-        (isLink && label.sides.length === 0 && !label.subject));
-    isPastTitle ||= isTitle(box) || /%|exchange|صرف/i.test(text);
+    passed.heading ||=
+      isTitle(box) &&
+      !!label?.isAboutRates &&
+      !holds(box.parent ?? box, at - 1);
+    passed.title ||= isTitle(box) || /%|exchange|صرف/i.test(text);
+    passed.prose ||= !!label && label.unknown > 2;
+    passed.link ||= isLink && label?.sides.length === 0 && !label.subject;
+    passed.header ||= !!label && label.sides.length > 0;
+    passed.numbers += Number(passed.header && token.type === 'number');
   }
   return [];
+}
+
+function isInMenu(sheet: Sheet, caption: Caption, list: number): boolean {
+  const { box, isLink, isMinor } = caption.piece;
+  if (isInTitle(caption.piece)) {
+    return isLink && !labelAt(sheet.pieces, caption.at)?.isAboutRates;
+  }
+  return (
+    isLink ||
+    (isMinor &&
+      !sheet.pieces[list]?.isMinor &&
+      !!closest(box, ({ tag }) => tag === 'nav' || tag === 'aside')) ||
+    (box.tag === 'li' && !holds(box.parent ?? box, list)) ||
+    (captionAt(sheet, caption.at - 1)?.piece.box.tag === box.tag &&
+      !repeatsTab(sheet, caption))
+  );
+}
+
+/** Another section's "Transfers" or "Interest rates" says nothing of this list. */
+function reaches(
+  sheet: Sheet,
+  { kind, piece, at }: Caption,
+  list: number,
+  passed: Passed,
+): boolean {
+  const label = labelAt(sheet.pieces, at);
+  const isOverList = holds(piece.box.parent ?? piece.box, list);
+  const isNear = !passed.prose && !passed.link;
+  if (piece.isLink) {
+    return isNear && !passed.title && kind !== 'other';
+  }
+  if (
+    kind === 'other' &&
+    (passed.title || passed.numbers > 2 || (passed.link && !isOverList))
+  ) {
+    return false;
+  }
+  if (label?.isAboutRates) {
+    return true;
+  }
+  const isElsewhere = isTitle(piece.box) && !isOverList && passed.heading;
+  const isOwnTitle =
+    isTitle(piece.box) && isOverList && !passed.title && kind !== 'other';
+  return label?.unknown === 0 && (isNear || isOwnTitle) && !isElsewhere;
+}
+
+/** Tabs for phones say "Transfers" once more, over the pane itself. */
+function repeatsTab(sheet: Sheet, { at, kind }: Caption): boolean {
+  return !!captionAt(sheet, at - 1) && captionAt(sheet, at - 2)?.kind === kind;
 }
 
 function stripEndingAt(sheet: Sheet, last: Caption): Caption[] {
   const strip = [last];
   for (let at = last.at - 1; at >= 0 && at > last.at - 8; at--) {
     const caption = captionAt(sheet, at);
-    if (caption && strip.every(({ kind }) => kind !== caption.kind)) {
+    const isSibling =
+      caption?.piece.box.tag === last.piece.box.tag &&
+      Math.abs(caption.piece.box.depth - last.piece.box.depth) <= 1;
+    if (isSibling && strip.every(({ kind }) => kind !== caption.kind)) {
       strip.unshift(caption);
     } else if (sheet.pieces[at]?.token.type !== 'blank') {
       break;
     }
   }
   const kinds = strip.map(({ kind }) => kind);
-  return kinds.includes('cash') && kinds.includes('transfer') ? strip : [];
+  if (kinds.includes('cash') && kinds.includes('transfer')) {
+    return repeatsTab(sheet, last) ? [] : strip;
+  }
+  const plain = plainTabBefore(sheet, last);
+  return plain ? [plain, last] : [];
 }
 
-/** The nearest few elements round a tab's words, which carry its attributes. */
-function tabHas(tab: Caption, test: (element: Element) => boolean): boolean {
-  const found = closest(
-    tab.piece.box,
-    element => element.end - element.start > 3 || test(element),
-  );
-  const isOwn = (element: Element) => element.end - element.start <= 3;
-  return !!found && isOwn(found);
+/** The "Exchange rates" of a pair of tabs that ends in "Transfer rates". */
+function plainTabBefore({ pieces }: Sheet, last: Caption): Caption | undefined {
+  const at = last.at - 1;
+  const [piece, label] = [pieces[at], labelAt(pieces, at)];
+  const pair = closest(last.piece.box, box => holds(box, at));
+  const isTab =
+    piece &&
+    piece.box !== last.piece.box &&
+    piece.box.tag === last.piece.box.tag &&
+    !isInTitle(piece) &&
+    pair?.start === at &&
+    pair.end === at + 2 &&
+    label?.isAboutRates &&
+    label.kinds.length === 0 &&
+    labelAt(pieces, last.at)?.isAboutRates;
+  return isTab ? { kind: undefined, piece, at } : undefined;
 }
 
-/** The kind of the `index`th of `count` lists that follow a strip of tabs. */
-export function kindOfPane(
-  tabs: Caption[],
-  box: Element,
-  index: number,
-  count: number,
-): Kind | undefined {
-  const pointsHere = (tab: Caption) =>
-    tabHas(tab, ({ attributes }) =>
-      TAB_ATTRIBUTES.some(name => {
-        const id = attributes[name]?.split('#').at(-1);
-        return !!id && !!closest(box, pane => pane.attributes.id === id);
-      }),
-    );
-  const isOpen = (tab: Caption) =>
-    tabHas(
-      tab,
-      ({ attributes }) =>
-        attributes['aria-selected'] === 'true' ||
-        /(?<![a-z])(active|selected|current)\b/i.test(attributes.class ?? ''),
-    );
-  const only = (found: Caption[]) =>
-    found.length === 1 ? found[0] : undefined;
-  return (
-    only(tabs.filter(pointsHere)) ??
-    (count > 1 ? tabs[index] : only(tabs.filter(isOpen)))
-  )?.kind;
+/** The caption that closes a list's own box, as a figure's does. */
+export function captionAfter(sheet: Sheet, last: number): Caption | undefined {
+  const caption = captionAt(sheet, last + 1);
+  const box = closest(caption?.piece.box, each => holds(each, last));
+  return caption &&
+    box?.end === last + 2 &&
+    !caption.piece.isLink &&
+    !isTitle(caption.piece.box) &&
+    caption.kind !== 'other' &&
+    (labelAt(sheet.pieces, last + 1)?.isAboutRates ||
+      caption.piece.box.tag === 'figcaption')
+    ? caption
+    : undefined;
 }
 
 /** As in `<td id="Transfer">`. */

@@ -1,6 +1,6 @@
 // What a table's cell holds, and whose it is.
 import type { Side } from '@rates/contract';
-import { kindOf, type Kind, type Label } from '../language/labels';
+import { asHeading, kindOf, type Kind, type Label } from '../language/labels';
 import {
   isUnitCount,
   priceAmong,
@@ -28,6 +28,7 @@ export function cellOf(pieces: Piece[], { element, from, to }: GridCell): Cell {
   const labels = tokens.flatMap(t => (t.type === 'label' ? [t.label] : []));
   const sides = [...new Set(labels.flatMap(label => label.sides))];
   const isLink = own.some(piece => piece.isLink);
+  const isOverPair = to - from === 2;
   return {
     element,
     from,
@@ -38,9 +39,11 @@ export function cellOf(pieces: Piece[], { element, from, to }: GridCell): Cell {
     sides,
     // A link that says "Transfer" leads elsewhere, unless it sorts a column.
     kind:
-      isLink && sides.length === 0
+      isLink && sides.length === 0 && !isOverPair
         ? undefined
-        : labels.map(kindOf).find(Boolean),
+        : labels
+            .map(label => kindOf(isOverPair ? asHeading(label) : label))
+            .find(Boolean),
     role: labels.find(label => label.role)?.role,
     isEmpty: tokens.every(token => token.type === 'blank'),
     isLink,
@@ -55,11 +58,26 @@ export function isName(cell: Cell): cell is Cell & { subject: Subject } {
   return !!cell.subject && cell.subject.code !== 'EGP' && !isValue(cell);
 }
 
-export function amountIn({ numbers, isEmpty, labels }: Cell): Amount {
-  const hasOnlyLabel = labels.some(label => label.sides.length > 0);
-  return numbers.length > 0 || isEmpty || hasOnlyLabel
-    ? priceAmong(numbers)
-    : UNREADABLE;
+export function amountIn(cells: Cell[]): Amount {
+  const numbers = cells.flatMap(cell => cell.numbers);
+  const isBlank = cells.every(cell => cell.isEmpty || cell.sides.length > 0);
+  return numbers.length > 0 || isBlank ? priceAmong(numbers) : UNREADABLE;
+}
+
+/** A row of only "Cash" and its prices is for the currency named above it. */
+export function withDittos(row: Cell[], previous: Cell[]): Cell[] {
+  const worded = row.filter(cell => cell.labels.length > 0 && !isValue(cell));
+  const isContinuation =
+    worded.length > 0 &&
+    worded.every(cell => (cell.kind || cell.sides.length > 0) && !isName(cell));
+  return isContinuation
+    ? row.map(
+        cell =>
+          previous.find(
+            above => cell.isEmpty && above.from === cell.from && isName(above),
+          ) ?? cell,
+      )
+    : row;
 }
 
 /** Whose price a cell holds, by the names in its row. */

@@ -1,6 +1,11 @@
+import { nameIn } from '../language/labels';
 import { BLANK, isUnitCount, type Amount } from '../language/numbers';
 import type { Heading } from './headings';
-import type { Element } from './markup';
+import { labelsIn, type Piece } from './layout';
+import { closest, holds, shownChildren, type Element } from './markup';
+
+/** In pieces. */
+const LONGEST_ROW = 30;
 
 export interface Value {
   type: 'number' | 'blank' | 'aside';
@@ -64,4 +69,60 @@ export function cellsAmong(values: Value[]): Value[] {
   return values.filter(
     value => value.type !== 'blank' || styles.has(styleOf(value)),
   );
+}
+
+/**
+ * Where a row has a cell for each of the header's, leaves out the values under
+ * words that head no known column, such as "Revaluation" or "Code".
+ */
+export function withoutStrays(
+  pieces: Piece[],
+  columns: Heading[],
+  values: Value[],
+): Value[] {
+  const header = rowRound(pieces, columns);
+  const row = header && rowRound(pieces, values);
+  if (!row || row === header) {
+    return values;
+  }
+  const [headerCells, rowCells] = [shownChildren(header), shownChildren(row)];
+  if (headerCells.length !== rowCells.length) {
+    return values;
+  }
+  const strays: Element[] = [];
+  for (const [index, cell] of rowCells.entries()) {
+    const heading = headerCells[index] as Element;
+    if (columns.some(({ at }) => holds(heading, at))) {
+      // "Buy" over a currency's name shows that the headings have slipped.
+      if (labelsIn(pieces, cell).some(nameIn)) {
+        return values;
+      }
+    } else if (labelsIn(pieces, heading).length > 0) {
+      strays.push(cell);
+    }
+  }
+  return values.filter(({ at }) => !strays.some(cell => holds(cell, at)));
+}
+
+/** The smallest element that holds all of these, unless it is more than a row. */
+export function rowRound(
+  pieces: Piece[],
+  members: { at: number }[],
+): Element | undefined {
+  const [first, last] = [members[0], members.at(-1)];
+  const row =
+    first && last && closest(pieces[first.at]?.box, box => holds(box, last.at));
+  return row && row.end - row.start <= LONGEST_ROW ? row : undefined;
+}
+
+/** A box of values for each column, where whole columns follow one another. */
+export function stacksOf(columns: Heading[], values: Value[]): Value[][] {
+  const cells = cellsAmong(values);
+  const row = closest(cells[0]?.box, box => holds(box, cells.at(-1)?.at ?? 0));
+  const stacks = (row ? shownChildren(row) : [])
+    .map(stack => cells.filter(({ at }) => holds(stack, at)))
+    .filter(stack => stack.length > 0);
+  // As many rows as columns could be either way round, unless they are cells.
+  const isSquare = stacks.length === stacks[0]?.length && row?.tag !== 'tr';
+  return stacks.length === columns.length && !isSquare ? stacks : [];
 }

@@ -1,5 +1,5 @@
 // Decides which currency each piece of the page belongs to.
-import type { Label } from '../language/labels';
+import { isStrange, nameIn } from '../language/labels';
 import { isUnitCount } from '../language/numbers';
 import {
   agreedSubject,
@@ -39,7 +39,7 @@ export function entriesOf(pieces: Piece[]): (Entry | undefined)[] {
   // A name's home is the smallest element that holds it and two prices.
   const homes = new Map<Element, Cluster[]>();
   pieces.forEach(({ box }, at) => {
-    const subject = nameAt(pieces, at);
+    const subject = nameIn(labelAt(pieces, at));
     const home = subject && closest(box, e => pricesIn(e.start, e.end) >= 2);
     if (!home) {
       return;
@@ -97,10 +97,7 @@ export function entriesOf(pieces: Piece[]): (Entry | undefined)[] {
           ? [token.label]
           : [];
       });
-    return (
-      others.length > (isVague ? 0 : 2) ||
-      others.some(({ subject }) => subject && subject.code !== 'EGP')
-    );
+    return others.length > (isVague ? 0 : 2) || others.some(nameIn);
   }
 
   function entriesIn(home: Element, clusters: Cluster[]): Entry[] {
@@ -145,11 +142,6 @@ export function entriesOf(pieces: Piece[]): (Entry | undefined)[] {
   }
 }
 
-function nameAt(pieces: Piece[], at: number): Subject | undefined {
-  const subject = labelAt(pieces, at)?.subject;
-  return subject?.code === 'EGP' ? undefined : subject;
-}
-
 /** A different currency starts afresh unless it follows straight on. */
 function belongs(cluster: Cluster, subject: Subject, at: number) {
   const previous = cluster.names.at(-1);
@@ -170,10 +162,6 @@ function lineUp(names: Subject[]): Subject[] {
   );
   const agreed = agreedSubject(names);
   return agreed && agreed.code !== 'other' && line.length < 3 ? [agreed] : line;
-}
-
-function isStrange(label: Label | undefined): boolean {
-  return !!label && label.unknown > 0 && label.sides.length === 0;
 }
 
 /**

@@ -1,6 +1,6 @@
 // Works out columns from the order of headings alone, without their positions.
 import type { Side } from '@rates/contract';
-import { kindOf, type Kind, type Label } from '../language/labels';
+import { isStrange, kindOf, type Kind, type Label } from '../language/labels';
 
 export interface Heading {
   side?: Side | undefined;
@@ -113,5 +113,17 @@ export function isPaired(columns: Heading[]): boolean {
       .length;
   return columns.every(
     ({ kind }) => count('buy', kind) === count('sell', kind),
+  );
+}
+
+/** "Currency, Monthly, Yearly" ends the columns of buy and sell. */
+export function isOtherHeader([first, ...rest]: Label[]): boolean {
+  return (
+    first?.unknown === 0 &&
+    !first.subject &&
+    !first.isAboutRates &&
+    headingsOf(first, 0).length === 0 &&
+    rest.length > 1 &&
+    rest.every(label => isStrange(label) && !label.subject)
   );
 }

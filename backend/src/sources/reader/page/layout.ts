@@ -1,10 +1,12 @@
 // Turns elements into the pieces that a visitor sees, in reading order.
-import { westernDigits } from '@rates/contract';
-import type { Label } from '../language/labels';
+import { foldText, westernDigits } from '@rates/contract';
+import { labelOf, nameIn, type Label } from '../language/labels';
+import { CERTAINTY } from '../language/subject';
 import { BLANK_TOKEN, tokensOf, type Token } from '../language/tokens';
 import { checkLimit } from '../limits';
-import type { Element } from './markup';
-import { labelOfPicture } from './pictures';
+import { chosenKind, shownValue } from './controls';
+import { textIn, type Element } from './markup';
+import { labelOfFlag, labelOfPicture } from './pictures';
 
 export interface Piece {
   token: Token;
@@ -15,6 +17,8 @@ export interface Piece {
   /** Hidden, or in the page's margins. */
   isMinor: boolean;
   isLink: boolean;
+  /** It labels a radio button that is on. */
+  isChecked: boolean;
 }
 
 const tags = (names: string) => new Set(names.split(' '));
@@ -25,15 +29,26 @@ const INLINE = tags(
 const LINKS = tags('a button');
 /** A link with more pieces is a whole card, or was never closed. */
 const LONGEST_LINK = 3;
+const FIRST_LINES = 16;
+const LONGEST_NAME = 40;
 const MARGINS = tags('header footer nav aside marquee template');
 const MINOR_CLASS =
   /ticker|marquee|^(?!.*(?:md|lg)[:-]).*(?<!\S)(?:hidden|hide|d-none)(?!\S)/i;
-const NAMES_A_SIDE = /buy|sell/i;
+const STANDS_APART = /buy|sell|\b(?:tab|btn)\b/i;
 const HIDDEN_STYLE = /display\s*:\s*none/i;
 
 export function labelAt(pieces: Piece[], at: number): Label | undefined {
   const token = pieces[at]?.token;
   return token?.type === 'label' ? token.label : undefined;
+}
+
+export function labelsIn(
+  pieces: Piece[],
+  { start, end }: { start: number; end: number },
+): Label[] {
+  return pieces
+    .slice(start, end)
+    .flatMap(({ token }) => (token.type === 'label' ? [token.label] : []));
 }
 
 /** Counts the tokens that pass a test in any range of pieces, at once. */
@@ -52,6 +67,7 @@ export function counterOf(
 export function layOut(root: Element): Piece[] {
   const pieces: Piece[] = [];
   let numbers = 0;
+  let isChecked = false;
   let text = '';
   // Kept apart, since slicing a string that is still growing copies it all.
   let ending = '';
@@ -70,14 +86,19 @@ export function layOut(root: Element): Piece[] {
         text: text.slice(0, 300),
         isMinor,
         isLink: false,
+        isChecked,
       }),
     );
+    isChecked &&= token.type === 'blank';
     numbers += token.type === 'number' ? 1 : 0;
   }
 
   function endRun(box: Element, isMinor: boolean): void {
     text = text.trim();
-    if (text !== '') {
+    const flag = labelOfFlag(text);
+    if (flag) {
+      add({ type: 'label', label: flag }, box, isMinor);
+    } else if (text !== '') {
       tokensOf(text).forEach(token => add(token, box, isMinor));
     }
     text = ending = '';
@@ -85,10 +106,22 @@ export function layOut(root: Element): Piece[] {
 
   function visitChildren(parent: Element, box: Element, isMinor: boolean) {
     const isRow = isRowOfCells(parent);
+    let isStack: boolean | undefined;
     for (const child of parent.children) {
       if (typeof child === 'string') {
-        append(continuesNumber(ending, child) ? child : ` ${child}`);
+        // Editors leave spaces of no width, even inside numbers.
+        const words = child.replaceAll('\u200B', '');
+        const isJoined =
+          words === '' ||
+          continuesNumber(ending, words) ||
+          continuesWord(ending, words);
+        append(isJoined ? words : ` ${words}`);
         continue;
+      }
+      if (child.tag === 'select' && chosenKind(child)) {
+        endRun(box, isMinor);
+        append(chosenKind(child));
+        endRun(box, isMinor);
       }
       if (UNSEEN.has(child.tag)) {
         continue;
@@ -99,12 +132,20 @@ export function layOut(root: Element): Piece[] {
       }
       if (child.tag === 'br') {
         append(' ');
+        if ((isStack ??= isStackOfNames(parent))) {
+          endRun(box, isMinor);
+        }
+      } else if (child.attributes.type?.toLowerCase() === 'radio') {
+        endRun(box, isMinor);
+        isChecked = 'checked' in child.attributes;
       } else if (child.tag === 'input') {
         append(` ${shownValue(child)} `);
       } else if (
         !INLINE.has(child.tag) ||
         isHidden(child) ||
-        NAMES_A_SIDE.test(child.attributes.class ?? '') ||
+        STANDS_APART.test(
+          `${child.attributes.class} ${child.attributes.title}`,
+        ) ||
         (isRow && child.tag !== 'img')
       ) {
         endRun(box, isMinor);
@@ -135,7 +176,7 @@ export function layOut(root: Element): Piece[] {
       add(BLANK_TOKEN, box, isMinor);
     }
     box.end = pieces.length;
-    if (LINKS.has(box.tag) && box.end - box.start <= LONGEST_LINK) {
+    if (isLink(box) && box.end - box.start <= LONGEST_LINK) {
       pieces.slice(box.start).forEach(piece => (piece.isLink = true));
     }
   }
@@ -144,21 +185,31 @@ export function layOut(root: Element): Piece[] {
   return pieces;
 }
 
+function isLink({ tag, attributes }: Element): boolean {
+  return (
+    LINKS.has(tag) ||
+    'onclick' in attributes ||
+    (tag === 'span' && /\bbtn\b/.test(attributes.class ?? ''))
+  );
+}
+
 function isHidden({ attributes }: Element): boolean {
   return 'hidden' in attributes || HIDDEN_STYLE.test(attributes.style ?? '');
 }
 
-function shownValue({ attributes }: Element): string {
-  const { type = 'text', value = '' } = attributes;
-  // A converter's amount is a round number, and no price.
-  return (type.toLowerCase() === 'text' && /[.,]\d*[1-9]/.test(value)) ||
-    (type !== 'hidden' && 'readonly' in attributes)
-    ? value
-    : '';
+/** Elsewhere a line break parts the words of one name or heading. */
+function isStackOfNames({ children }: Element): boolean {
+  const lines = children.slice(0, FIRST_LINES).map(textIn);
+  const codes = lines
+    .filter(line => line.length <= LONGEST_NAME)
+    .flatMap(line => nameIn(labelOf(foldText(line))) ?? [])
+    .filter(({ certainty }) => certainty === CERTAINTY.named)
+    .map(({ code }) => code);
+  return new Set(codes).size > 2;
 }
 
 /** Three or more spans side by side are cells; fewer are parts of one phrase. */
-function isRowOfCells({ tag, children }: Element): boolean {
+function isRowOfCells({ tag, children, attributes }: Element): boolean {
   let cells = 0;
   for (const child of children) {
     if (typeof child !== 'string') {
@@ -167,7 +218,8 @@ function isRowOfCells({ tag, children }: Element): boolean {
       return false;
     }
   }
-  return cells >= 3 && tag !== 'td' && tag !== 'th';
+  const fewest = attributes.class?.includes('tabs') ? 2 : 3;
+  return cells >= fewest && tag !== 'td' && tag !== 'th';
 }
 
 /** Editors split numbers with tags, as in `48.<b>25</b>`. */
@@ -181,4 +233,9 @@ function continuesNumber(before: string, next: string): boolean {
   return (
     !!tail && !mayBeUnitCount && /^\d+[.,]\d*$|^\d{1,3}$/.test(head + tail)
   );
+}
+
+/** As in `<b>B</b>uy`. */
+function continuesWord(before: string, next: string): boolean {
+  return /^[a-z]/.test(next) && /(?:^|\s)[A-Z]$/.test(before);
 }

@@ -1,15 +1,16 @@
 // Parts a page's figures into its tables and tickers, and gives each its kind.
 import type { PriceList } from '../figures';
-import type { Kind } from '../language/labels';
+import { kindOf, type Kind } from '../language/labels';
 import {
+  captionAfter,
   captionsBetween,
   kindInNames,
-  kindOfPane,
   type Caption,
 } from './captions';
 import type { Piece } from './layout';
-import { closest, holds, type Element } from './markup';
+import { childElements, closest, holds, type Element } from './markup';
 import type { PlacedFigure, Sheet } from './sheet';
+import { openTab } from './tabs';
 
 /** Figures under one caption or strip of tabs, or under none. */
 interface Section {
@@ -27,17 +28,17 @@ export function listsOf(sheet: Sheet): PriceList[] {
   const namedKind = kindsByName(sheet, figures);
 
   return sectionsOf(sheet, figures).flatMap(({ captions, figures: section }) =>
-    splitAtRepeats(section, pieceOf).map((list, index, all) => {
-      const { box, isMinor } = pieceOf(list[0] as PlacedFigure);
-      const kind =
-        captions.length > 1
-          ? kindOfPane(captions, box, index, all.length)
-          : index === 0
-            ? captions[0]?.kind
-            : undefined;
-      return {
-        minor: isMinor,
-        figures: list.map(figure => ({
+    splitAtRepeats(section, pieceOf).flatMap((list, index, all) => {
+      const kind = kindOfList(sheet, captions, list, index, all.length);
+      // With no sign of which tab is open, the first may well be.
+      const isInDoubt =
+        all.length === 1 &&
+        captions.length > 1 &&
+        captions[0]?.kind === 'transfer' &&
+        !captions[0].piece.isLink;
+      return splitByTable(list, pieceOf).map(part => ({
+        minor: pieceOf(list[0] as PlacedFigure).isMinor,
+        figures: part.map(figure => ({
           ...figure,
           kind:
             kind === 'other'
@@ -45,11 +46,57 @@ export function listsOf(sheet: Sheet): PriceList[] {
               : (figure.kind ??
                 sheet.columnKinds.get(figure.at) ??
                 kind ??
-                namedKind(figure)),
+                namedKind(figure) ??
+                (isInDoubt ? 'other' : undefined)),
         })),
-      };
+      }));
     }),
   );
+}
+
+/** For the `index`th of `count` lists that follow a caption or tabs. */
+function kindOfList(
+  sheet: Sheet,
+  captions: Caption[],
+  list: PlacedFigure[],
+  index: number,
+  count: number,
+): Kind | undefined {
+  const [first = 0, last = 0] = [list[0]?.at, list.at(-1)?.at];
+  const pane = closest(sheet.pieces[first]?.box, box => sheet.panes.has(box));
+  // A caption inside the pane is nearer to the list than the pane's tab.
+  if (pane && !captions.some(({ at }) => holds(pane, at))) {
+    return kindOf(sheet.panes.get(pane));
+  }
+  if (captions.length > 1) {
+    const named = closest(sheet.pieces[first]?.box, box => !!kindInNames(box));
+    return named && !holds(named, captions[0]?.at ?? 0)
+      ? kindInNames(named)
+      : (count > 1 ? captions[index] : openTab(captions))?.kind;
+  }
+  const caption = index === 0 ? captions[0] : undefined;
+  return (caption ?? captionAfter(sheet, last))?.kind;
+}
+
+/** Each table of several currencies has a unit of its own. */
+function splitByTable(
+  figures: PlacedFigure[],
+  pieceOf: (figure: PlacedFigure) => Piece,
+): PlacedFigure[][] {
+  const tables = new Map<Element | undefined, PlacedFigure[]>();
+  for (const figure of figures) {
+    const table = closest(pieceOf(figure).box, ({ tag }) => tag === 'table');
+    const own = tables.get(table) ?? [];
+    own.push(figure);
+    tables.set(table, own);
+  }
+  const parts = [...tables.values()];
+  const hasSeveral = (part: PlacedFigure[]) =>
+    part.some(({ subject }) => subject.code !== part[0]?.subject.code);
+  return [
+    ...parts.filter(hasSeveral),
+    parts.filter(part => !hasSeveral(part)).flat(),
+  ].filter(part => part.length > 0);
 }
 
 function sectionsOf(sheet: Sheet, figures: PlacedFigure[]): Section[] {
@@ -57,7 +104,8 @@ function sectionsOf(sheet: Sheet, figures: PlacedFigure[]): Section[] {
   let previous = -1;
   for (const figure of figures) {
     const { at } = figure;
-    const captions = captionsBetween(sheet, previous, at);
+    const closing = previous < 0 ? undefined : captionAfter(sheet, previous);
+    const captions = captionsBetween(sheet, closing?.at ?? previous, at);
     const section = sections.at(-1);
     const isApart = section?.scope
       ? !holds(section.scope, at)
@@ -122,14 +170,18 @@ function splitAtRepeats(
 
 /** A name such as "transfer" counts where it sets prices apart from others. */
 function kindsByName(sheet: Sheet, figures: PlacedFigure[]) {
-  const kinds = new Map<Element, Kind | undefined>();
+  const kinds = new Map<Element | undefined, Kind | undefined>();
   const [first, last] = [figures[0]?.at ?? 0, figures.at(-1)?.at ?? 0];
   function kindAround(element: Element | undefined): Kind | undefined {
-    if (!element || (holds(element, first) && holds(element, last))) {
-      return undefined;
-    }
-    if (!kinds.has(element)) {
-      kinds.set(element, kindInNames(element) ?? kindAround(element.parent));
+    if (element && !kinds.has(element)) {
+      const kind = kindInNames(element);
+      const setsApart =
+        kind &&
+        (!(holds(element, first) && holds(element, last)) ||
+          childElements(element.parent ?? element).some(
+            sibling => (kindInNames(sibling) ?? kind) !== kind,
+          ));
+      kinds.set(element, setsApart ? kind : kindAround(element.parent));
     }
     return kinds.get(element);
   }

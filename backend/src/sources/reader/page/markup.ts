@@ -83,8 +83,22 @@ export function childElements(element: Element): Element[] {
   return element.children.filter(child => typeof child !== 'string');
 }
 
+/** Those that were laid out as boxes of their own. */
+export function shownChildren(element: Element): Element[] {
+  return childElements(element).filter(({ start, end }) => end > start);
+}
+
 export function ownText(element: Element): string {
   return element.children.filter(child => typeof child === 'string').join(' ');
+}
+
+/** The words of a node, and of its children, but no deeper. */
+export function textIn(node: Element | string): string {
+  return typeof node === 'string'
+    ? node
+    : node.children
+        .map(child => (typeof child === 'string' ? child : ownText(child)))
+        .join(' ');
 }
 
 /** The element itself or its nearest ancestor that passes the test. */

@@ -8,6 +8,21 @@ import type { Element } from './markup';
 const FLAG_CLASS =
   /(?:^|\s)(?:fi|[\w-]*(?:flag|currency)(?:-icon)?)[-_ ]+([a-z]{2,3})(?=\s|$)/gi;
 
+const FLAG_EMOJI = /^\p{Regional_Indicator}{2}$/u;
+/** From the letter of a flag emoji to the same letter in lower case. */
+const EMOJI_OFFSET = 0x1f1e6 - 0x61;
+
+export function labelOfFlag(text: string): Label | undefined {
+  const subject =
+    FLAG_EMOJI.test(text) &&
+    currencyOfCountry(
+      text.replace(/./gu, letter =>
+        String.fromCodePoint((letter.codePointAt(0) ?? 0) - EMOJI_OFFSET),
+      ),
+    );
+  return subject ? { subject, sides: [], kinds: [], unknown: 0 } : undefined;
+}
+
 export function labelOfPicture({
   tag,
   attributes,
@@ -23,7 +38,7 @@ export function labelOfPicture({
     ...[...classes.slice(0, 200).matchAll(FLAG_CLASS)].map(
       match => match[1] ?? '',
     ),
-  ].map(name => name.replace(/flags?|icon/gi, ' '));
+  ].map(name => name.replace(/flags?|icon|\d+x\d+/gi, ' '));
   const labels = [
     labelOf(foldText(alt || title || '').replace(/flag|علم/, '')),
     ...names.map(labelOfName),

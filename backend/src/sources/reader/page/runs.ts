@@ -2,8 +2,8 @@
 import { onlySide } from '../language/labels';
 import type { Value } from './columns';
 import { entriesOf, type Entry } from './entries';
-import { headingsOf, type Heading } from './headings';
-import { labelAt, type Piece } from './layout';
+import { headingsOf, isOtherHeader, type Heading } from './headings';
+import { labelAt, labelsIn, type Piece } from './layout';
 import { closest, holds, isTitle } from './markup';
 
 interface Run {
@@ -67,10 +67,11 @@ export function runsOf(pieces: Piece[]): Run[] {
       addHeadings(pieces, headings, own);
       sinceHeading = 0;
     } else if (!entry) {
-      gap +=
-        isTitle(box) && token.label.unknown > 0 && headings.length === 0
-          ? LONGEST_GAP + 1
-          : 1;
+      const opensSection =
+        headings.length === 0 &&
+        ((isTitle(box) && token.label.unknown > 0) ||
+          isOtherHeader(labelsIn(pieces, { start: at, end: at + 3 })));
+      gap += opensSection ? LONGEST_GAP + 1 : 1;
       headings = ++sinceHeading > LONGEST_GAP ? [] : headings;
     } else if (hasNumber) {
       isRemote ||= token.label.unknown > 0;

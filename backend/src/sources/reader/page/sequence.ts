@@ -1,10 +1,22 @@
 // Reads what no table settled as a person reads a ticker, a card or a grid of
 // divs: each run of values by the labels that came before it.
 import { SIDES, type Side } from '@rates/contract';
-import { labelOfName, onlySide, type Kind } from '../language/labels';
+import {
+  kindOf,
+  labelOfClasses,
+  onlySide,
+  type Kind,
+} from '../language/labels';
 import { priceAmong, UNREADABLE } from '../language/numbers';
 import { checkLimit } from '../limits';
-import { cellsAmong, fitColumns, type Value } from './columns';
+import {
+  cellsAmong,
+  fitColumns,
+  rowRound,
+  stacksOf,
+  withoutStrays,
+  type Value,
+} from './columns';
 import type { Entry } from './entries';
 import { headerOf, type Heading } from './headings';
 import { closest, holds, type Element } from './markup';
@@ -53,11 +65,24 @@ export function readSequence(sheet: Sheet): void {
       columns = [];
     }
     header.spent.forEach(({ at }) => sheet.headings.add(at));
+    // A last column of "History" or "Transfer" buttons is no caption.
+    const line = rowRound(sheet.pieces, header.spent);
+    if (line && !holds(line, at)) {
+      headings
+        .filter(({ at }) => holds(line, at) && at > (header.spent[0]?.at ?? 0))
+        .forEach(({ at }) => sheet.headings.add(at));
+    }
     if (!entry || values.some(({ at }) => sheet.settled.has(at))) {
       continue;
     }
     if (progress?.entry !== entry) {
       progress = { entry, seen: [] };
+      // A card's last words, such as a button's, are no caption for the next.
+      for (let own = entry.start; entry.isBoxed && own < entry.end; own++) {
+        if (own > at) {
+          sheet.headings.add(own);
+        }
+      }
     }
     // A kind before the entry is left to be a caption for all that follow.
     const lead = header.lead.filter(
@@ -66,10 +91,11 @@ export function readSequence(sheet: Sheet): void {
     if (entry.isBoxed || values.some(({ type }) => type !== 'aside')) {
       lead.forEach(heading => sheet.headings.add(heading.at));
     }
-    if (lead.at(-1)?.role) {
+    if (lead.at(-1)?.role || (entry.isBoxed && hasKindsLast(sheet, entry))) {
       continue;
     }
-    for (const found of readRun(sheet, progress, lead, columns, values)) {
+    const priced = withoutStrays(sheet.pieces, columns, values);
+    for (const found of readRun(sheet, progress, lead, columns, priced)) {
       const { subject = entry.subjects[0], side, amount, at } = found;
       const kind = found.kind ?? sheet.columnKinds.get(at) ?? progress.kind;
       if (subject && side) {
@@ -80,6 +106,19 @@ export function readSequence(sheet: Sheet): void {
       }
     }
   }
+}
+
+/** In "Buy 48.1 (transfer), Buy 48 (cash)" each kind would go to the wrong price. */
+function hasKindsLast({ pieces }: Sheet, { start, end }: Entry): boolean {
+  const pattern = pieces.slice(start, end).map(({ token, isLink }) => {
+    if (token.type !== 'label') {
+      return token.type === 'aside' ? '' : 'v';
+    }
+    return !isLink && token.label.sides.length === 0 && kindOf(token.label)
+      ? 'k'
+      : '';
+  });
+  return /^v+k.*v+k$/.test(pattern.join(''));
 }
 
 function readRun(
@@ -100,7 +139,11 @@ function readRun(
   progress.side = side ?? progress.side;
 
   if (entry.subjects.length > 1) {
-    return side ? readAcrossNames(entry, side, values) : [];
+    return side
+      ? readAcrossNames(entry, { side }, cellsAmong(values))
+      : stacksOf(columns, values).flatMap((stack, index) =>
+          readAcrossNames(entry, columns[index] ?? {}, stack),
+        );
   }
   const numbers = values.filter(value => value.type === 'number');
   const isBySide = columns.some(column => column.side);
@@ -149,17 +192,17 @@ function readRun(
 /** A line of names, and then a line of prices for each side. */
 function readAcrossNames(
   { subjects }: Entry,
-  side: Side,
-  values: Value[],
+  { side, kind }: Pick<Heading, 'side' | 'kind'>,
+  cells: Value[],
 ): Found[] {
-  const cells = cellsAmong(values);
   return subjects.map((subject, index) => {
     const cell = cells.length === subjects.length ? cells[index] : undefined;
     return {
       subject,
       side,
+      kind,
       amount: cell?.amount ?? UNREADABLE,
-      at: (cell ?? values[0])?.at ?? 0,
+      at: (cell ?? cells[0])?.at ?? 0,
     };
   });
 }
@@ -197,7 +240,7 @@ function readLabelled(
 function readByAttributes({ box, amount, at }: Value, entry: Entry): Found {
   const labelIn = ({ attributes }: Element) =>
     LABEL_ATTRIBUTES.flatMap(name => attributes[name] ?? [])
-      .map(labelOfName)
+      .map(labelOfClasses)
       .find(onlySide);
   const isWholeEntry = ({ start, end }: Element) =>
     end - start >= entry.end - entry.start;

@@ -1,6 +1,7 @@
 import type { Figure } from '../figures';
-import type { Kind } from '../language/labels';
+import type { Kind, Label } from '../language/labels';
 import type { Piece } from './layout';
+import type { Element } from './markup';
 
 export interface PlacedFigure extends Figure {
   /** The piece that holds its number. */
@@ -10,6 +11,8 @@ export interface PlacedFigure extends Figure {
 /** A page's pieces, and what the ways of reading it have made of them so far. */
 export interface Sheet {
   pieces: Piece[];
+  /** Each element that a tab opens, and the tab's label. */
+  panes: Map<Element, Label>;
   figures: PlacedFigure[];
   /** Values that a table has accounted for. */
   settled: Set<number>;

@@ -9,10 +9,11 @@ import {
   isName,
   isValue,
   rowSubject,
+  withDittos,
   type Cell,
 } from './cells';
 import { gridsOf, type GridCell } from './grid';
-import { isPaired } from './headings';
+import { isOtherHeader, isPaired } from './headings';
 import { counterOf } from './layout';
 import type { Element } from './markup';
 import type { PlacedFigure, Sheet } from './sheet';
@@ -30,6 +31,7 @@ export function readTables(sheet: Sheet, elements: Element[]): void {
   for (const grid of gridsOf(elements, hasSides)) {
     let header: Cell[][] = [];
     let isBelowHeader = false;
+    let previous: Cell[] = [];
     for (const gridRow of grid) {
       if (gridRow.some(isLayout)) {
         continue;
@@ -40,9 +42,13 @@ export function readTables(sheet: Sheet, elements: Element[]): void {
           ? [row]
           : [...header, row].slice(-TALLEST_HEADER);
         isBelowHeader = false;
+        previous = [];
+      } else if (isBelowHeader && headsSomethingElse(row)) {
+        header = [];
       } else if (header.length > 0 && row.length > 1) {
         isBelowHeader ||= row.some(isValue);
-        readRow(sheet, row, header.flat());
+        previous = withDittos(row, previous);
+        readRow(sheet, previous, header.flat());
       }
     }
   }
@@ -71,11 +77,19 @@ function isHeadingRow(row: Cell[], isBelowHeader: boolean): boolean {
   return names.size > 1 || headings.length > (isBelowHeader ? 1 : 0);
 }
 
+function headsSomethingElse(row: Cell[]): boolean {
+  return !row.some(isValue) && isOtherHeader(row.flatMap(cell => cell.labels));
+}
+
 function readRow(sheet: Sheet, row: Cell[], header: Cell[]): void {
   const above = (cell: GridCell) =>
     header.filter(({ from, to }) => from < cell.to && cell.from < to).reverse();
   const figures = linesUp(row, header) ? figuresOf(row, above) : undefined;
-  if (figures && figures.length > 0 && addsUp(figures)) {
+  if (
+    figures &&
+    figures.length > 0 &&
+    (addsUp(figures) || addsUpWithoutOthers(figures))
+  ) {
     const fresh = figures.filter(({ at }) => !sheet.settled.has(at));
     checkLimit('figures', sheet.figures.push(...fresh));
     row.forEach(cell => addPieces(sheet.settled, cell));
@@ -100,6 +114,10 @@ function readRow(sheet: Sheet, row: Cell[], header: Cell[]): void {
       }
     }
   }
+}
+
+function isUnder(cell: GridCell, heading: GridCell): boolean {
+  return heading.from <= cell.from && cell.to <= heading.to;
 }
 
 function widthOf(cells: Cell[]): number {
@@ -135,7 +153,11 @@ function figuresOf(
       !above(cell).some(heading => heading.sides.length > 0),
   );
   const rowSides = beside.flatMap(cell => cell.sides);
-  const unitCell = row.find(cell => above(cell).some(h => h.role === 'unit'));
+  const unitCell = row.find(
+    cell =>
+      above(cell).some(({ role }) => role === 'unit') &&
+      above(cell).every(({ sides }) => sides.length === 0),
+  );
   // The heading over the names may say what the whole table holds.
   const corners = row.filter(isName).flatMap(cell => above(cell).slice(0, 1));
   const rowKind = [
@@ -147,7 +169,7 @@ function figuresOf(
   for (const cell of row) {
     const headings = above(cell);
     const columnSides = headings.find(h => h.sides.length > 0)?.sides;
-    const columnName = headings.find(isName)?.subject;
+    const columnName = headings.find(h => isName(h) && !h.role)?.subject;
     const columnKind = headings.find(h => h.kind)?.kind;
     const isPrice = columnSides
       ? !headings[0]?.role
@@ -162,14 +184,29 @@ function figuresOf(
     const subject = agreedSubject(
       [rowSubject(row, cell), columnName].flatMap(name => name ?? []),
     );
-    if (!side || otherSides.length > 0 || !subject) {
+    if (!side && columnKind === 'other') {
+      continue;
+    }
+    const isStacked = subject?.code === 'other' && cell.numbers.length > 1;
+    if (!side || otherSides.length > 0 || !subject || isStacked) {
       return undefined;
+    }
+    // A wide "Buy" may stand over a price and its arrow, unit or change.
+    const parts = row.filter(
+      other =>
+        other === cell ||
+        (columnSides &&
+          headings[0]?.sides.length === 1 &&
+          isUnder(other, headings[0])),
+    );
+    if (parts[0] !== cell) {
+      continue;
     }
     figures.push({
       subject: { ...subject, per: unitCell?.numbers[0]?.value ?? subject.per },
       side,
       kind: columnKind ?? rowKind,
-      amount: amountIn(cell),
+      amount: amountIn(parts),
       at: cell.element.start,
     });
   }
@@ -190,4 +227,10 @@ function addsUp(figures: PlacedFigure[]): boolean {
   return (
     isOneSided || (isSideShared && figures.length === 3) || isPaired(figures)
   );
+}
+
+/** Banks buy cheques but do not sell them. */
+function addsUpWithoutOthers(figures: PlacedFigure[]): boolean {
+  const used = figures.filter(({ kind }) => kind !== 'other');
+  return used.length > 2 && addsUp(used);
 }

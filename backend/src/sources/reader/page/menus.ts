@@ -1,0 +1,101 @@
+// Finds the "Transfers" that is a menu's item, though it is no link and may
+// share a row with prices.
+import { isStrange, nameIn, type Label } from '../language/labels';
+import { counterOf, labelsIn, type Piece } from './layout';
+import { closest, isTitle, shownChildren, type Element } from './markup';
+
+/** In pieces. Anything longer is neither a menu nor one currency's row. */
+const LONGEST = 30;
+/** How many rows above and below are compared. */
+const NEIGHBOURS = 4;
+
+/** Takes the kind from each such label. */
+export function disarmMenus(pieces: Piece[]): void {
+  const numbersIn = counterOf(pieces, token => token.type === 'number');
+  const hasPrices = ({ start, end }: Element) => numbersIn(start, end) > 1;
+  const places = new Map<Element, number>();
+
+  const items = pieces.filter(
+    ({ token, box }) =>
+      token.type === 'label' &&
+      isBareKind(token.label) &&
+      !isTitle(box) &&
+      (isInList(box) || isInColumn(box)),
+  );
+  for (const piece of items) {
+    piece.token = {
+      type: 'label',
+      label: { sides: [], kinds: [], unknown: 1 },
+    };
+  }
+
+  /** Among other words, one under the other, and with no heading among them. */
+  function isInList(box: Element): boolean {
+    const list = closest(box, ({ start, end }) => end - start > 1);
+    if (!list || list.tag === 'tr' || list.end - list.start > LONGEST) {
+      return false;
+    }
+    const labels = labelsIn(pieces, list);
+    const kinds = labels.flatMap(label => label.kinds);
+    return (
+      numbersIn(list.start, list.end) === 0 &&
+      labels.filter(label => isStrange(label) && label.unknown < 3).length >
+        1 &&
+      labels.every(label => label.sides.length === 0 && !label.isAboutRates) &&
+      !(kinds.includes('cash') && kinds.includes('transfer'))
+    );
+  }
+
+  /** The rows round it have other words in its place, and never the same. */
+  function isInColumn(box: Element): boolean {
+    const cell = closest(box, ({ parent }) => !!parent && hasPrices(parent));
+    const row = cell?.parent;
+    if (
+      !cell ||
+      !row ||
+      cell.end - cell.start > 1 ||
+      row.end - row.start > LONGEST ||
+      new Set(labelsIn(pieces, row).flatMap(l => nameIn(l)?.code ?? []))
+        .size !== 1
+    ) {
+      return false;
+    }
+    const column = shownChildren(row).indexOf(cell);
+    const peers = rowsRound(row)
+      .filter(other => other !== row && hasPrices(other))
+      .flatMap(other => shownChildren(other)[column] ?? [])
+      .filter(peer => peer.end - peer.start === 1);
+    const textOf = ({ start }: Element) => pieces[start]?.text;
+    return (
+      peers.every(peer => textOf(peer) !== textOf(cell)) &&
+      peers
+        .flatMap(peer => labelsIn(pieces, peer))
+        .some(label => isStrange(label) && !nameIn(label))
+    );
+  }
+
+  function rowsRound(row: Element): Element[] {
+    const siblings = row.parent?.children ?? [];
+    if (!places.has(row)) {
+      siblings.forEach((each, at) => {
+        if (typeof each !== 'string') {
+          places.set(each, at);
+        }
+      });
+    }
+    // White space may stand between each two rows.
+    const at = places.get(row) ?? 0;
+    return siblings
+      .slice(Math.max(0, at - 2 * NEIGHBOURS), at + 2 * NEIGHBOURS + 1)
+      .filter(each => typeof each !== 'string');
+  }
+}
+
+function isBareKind(label: Label): boolean {
+  return (
+    label.kinds.length > 0 &&
+    label.sides.length === 0 &&
+    !label.isAboutRates &&
+    !nameIn(label)
+  );
+}
