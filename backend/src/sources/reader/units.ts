@@ -73,10 +73,9 @@ function candidatesOf({ subject, amount }: Priced, divisor: number): number[] {
 export function poundsOf(
   figure: Priced,
   { divisor, dollar }: Scale,
-  leeway = LEEWAY,
 ): number | undefined {
   return candidatesOf(figure, divisor).find(pounds =>
-    isNear(pounds, WORTH[figure.subject.code] * dollar, leeway),
+    isNear(pounds, WORTH[figure.subject.code] * dollar, LEEWAY),
   );
 }
 
@@ -92,36 +91,43 @@ export function scaleOf(
       priced.toReversed().map(f => [f.subject.code + f.side, f]),
     ).values(),
   ];
-  const codesOf = (list: Priced[]) =>
-    new Set(list.map(f => f.subject.code)).size;
+  const codesOf = (list: { code: PriceCode }[]) =>
+    new Set(list.map(({ code }) => code)).size;
 
   let best: (Scale & Record<'support' | 'close' | 'doubt', number>) | undefined;
   for (const divisor of [1, PIASTRES]) {
-    for (const voter of voters) {
+    const votes = voters.flatMap(voter => {
       const { code } = voter.subject;
-      for (const pounds of candidatesOf(voter, divisor)) {
-        const scale = { divisor, dollar: pounds / WORTH[code] };
-        if (!isLikely(scale.dollar, code, hint)) {
-          continue;
-        }
-        const support = codesOf(voters.filter(f => poundsOf(f, scale)));
-        const close = codesOf(voters.filter(f => poundsOf(f, scale, DRIFT)));
-        const doubt = hint ? Math.abs(Math.log(scale.dollar / hint)) : 0;
-        // A lone price a hundred times too large is a typo, not piastres.
-        const isBorneOut =
-          divisor === 1 || (support > 1 && isCurrencyCode(code));
-        const gain = best
-          ? close - best.close || support - best.support || best.doubt - doubt
-          : 1;
-        if (isBorneOut && gain > 0) {
-          best = { ...scale, support, close, doubt };
-        }
+      return candidatesOf(voter, divisor).map(pounds => ({
+        code,
+        dollar: pounds / WORTH[code],
+      }));
+    });
+    for (const { code, dollar } of votes) {
+      if (!isLikely(dollar, code, hint)) {
+        continue;
+      }
+      const near = votes.filter(vote => isNear(vote.dollar, dollar, LEEWAY));
+      const support = codesOf(near);
+      const close = codesOf(
+        near.filter(vote => isNear(vote.dollar, dollar, DRIFT)),
+      );
+      const doubt = hint ? Math.abs(Math.log(dollar / hint)) : 0;
+      // A lone price a hundred times too large is a typo, not piastres.
+      const isBorneOut = divisor === 1 || (support > 1 && isCurrencyCode(code));
+      const gain = best
+        ? close - best.close || support - best.support || best.doubt - doubt
+        : 1;
+      if (isBorneOut && gain > 0) {
+        best = { divisor, dollar, support, close, doubt };
       }
     }
   }
-  const needed =
-    codesOf(voters) / 2 + (hint && codesOf(voters) === 2 ? 0 : 0.5);
-  const crossRates = codesOf(voters.filter(isPerDollar));
+  const codes = codesOf(voters.map(voter => voter.subject));
+  const needed = codes / 2 + (hint && codes === 2 ? 0 : 0.5);
+  const crossRates = codesOf(
+    voters.filter(isPerDollar).map(voter => voter.subject),
+  );
   return best && best.support >= needed && best.close >= crossRates
     ? best
     : undefined;

@@ -14,6 +14,7 @@ const PARTS =
   /"[^"\\\n]*(?:\\[^][^"\\\n]*)*"?|'[^'\\\n]*(?:\\[^][^'\\\n]*)*'?|\/\/.*|\/\*[^]*?(?:\*\/|$)|[[\]{}]/g;
 const OPENS_DATA =
   /^(?:\[\s*[[{"']|\{\s*(?:"[^"]*"|'[^']*'|[\w$]+)\s*:|["'][^]*[<{])/;
+const BARE_KEY = /^[[\s]*\{\s*[\w$']/;
 /** Code round the data fails to parse first; this bounds those attempts. */
 const PASSES = 4;
 
@@ -55,9 +56,12 @@ export function literalsIn(script: string): Literal[] {
   return literals;
 }
 
-/** JSON first, which is many times faster. */
+/** JSON first where it may be JSON, which is many times faster. */
 export function parseLiteral(source: string): unknown {
-  for (const parse of [JSON.parse, JSON5.parse]) {
+  const parsers = BARE_KEY.test(source)
+    ? [JSON5.parse]
+    : [JSON.parse, JSON5.parse];
+  for (const parse of parsers) {
     try {
       return parse(source);
     } catch {

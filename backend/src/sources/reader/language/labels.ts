@@ -13,16 +13,28 @@ import { isMeaningful, mendAll, senseOf, type Sense } from './vocabulary';
 export type Kind = 'cash' | 'transfer' | 'reference' | 'other';
 
 export interface Label {
-  subject?: Subject | undefined;
+  subject: Subject | undefined;
   /** The bank's sides, in the order written. */
   sides: Side[];
   kinds: Kind[];
   /** Heads numbers that are not prices: units, or a change or an average. */
-  role?: 'unit' | 'measure' | undefined;
+  role: 'unit' | 'measure' | undefined;
   /** Holds a word such as "rates". */
-  isAboutRates?: boolean;
+  isAboutRates: boolean;
   /** How many of the words mean nothing to the reader. */
   unknown: number;
+}
+
+/** Words that head nothing. */
+export function plainLabel(unknown: number, subject?: Subject): Label {
+  return {
+    subject,
+    sides: [],
+    kinds: [],
+    role: undefined,
+    isAboutRates: false,
+    unknown,
+  };
 }
 
 const MOST_WORDS = 14;
@@ -92,11 +104,11 @@ function kindsAmong(senses: Sense[]): Kind[] {
 export function labelOf(folded: string): Label {
   const written = wordsOf(folded);
   if (written.length > MOST_WORDS) {
-    return { sides: [], kinds: [], unknown: written.length };
+    return plainLabel(written.length);
   }
   const words = mendAll(written);
   if (!words.some(isMeaningful)) {
-    return { sides: [], kinds: [], unknown: words.length };
+    return plainLabel(words.length);
   }
   const senses = words.flatMap(word => senseOf(word) ?? []);
   const names = words.filter(word => !senseOf(word));
@@ -106,12 +118,12 @@ export function labelOf(folded: string): Label {
     : nameCurrency(names);
   // "Silver (USD)" is no price of the dollar.
   if (!gold && subject && subject.code !== 'EGP' && namesMetal(names)) {
-    return { subject: UNLISTED, sides: [], kinds: [], unknown: 0 };
+    return plainLabel(0, UNLISTED);
   }
   const isAboutRates = senses.includes('rate');
   if (unknown > MOST_UNKNOWN) {
     // It may still be a long title.
-    return { sides: [], kinds: kindsAmong(senses), isAboutRates, unknown };
+    return { ...plainLabel(unknown), kinds: kindsAmong(senses), isAboutRates };
   }
 
   const sides = [
@@ -121,7 +133,7 @@ export function labelOf(folded: string): Label {
   const [, base] =
     /(?:^| )(?:against|vs|versus|in|مقابل|امام) (.+)/.exec(folded) ?? [];
   if (!gold && base && isForeignBase(base)) {
-    return { sides, kinds: ['other'], isAboutRates, unknown };
+    return { ...plainLabel(unknown), sides, kinds: ['other'], isAboutRates };
   }
   const isMeasure =
     senses.includes('measure') ||

@@ -2,7 +2,7 @@
 import { foldText } from '@rates/contract';
 import { joinKarats } from './goldNames';
 import { splitHeaderLine } from './headerLine';
-import { labelOf, type Label } from './labels';
+import { labelOf, plainLabel, type Label } from './labels';
 import {
   amountOf,
   BLANK,
@@ -44,7 +44,7 @@ const LONGEST_LABEL = 80;
 const ASIDE: Token = { type: 'aside', amount: UNREADABLE };
 const PROSE: Token = {
   type: 'label',
-  label: { sides: [], kinds: [], unknown: 20 },
+  label: plainLabel(20),
 };
 
 export function tokensOf(text: string): Token[] {

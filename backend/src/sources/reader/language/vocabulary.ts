@@ -1,5 +1,4 @@
 // The words that head a rates table, and the mending of words that nearly do.
-import { LRUCache } from 'lru-cache';
 import { KEY_NAME_WORDS, NAME_WORDS, OTHER_CODES } from './currencyNames';
 import { GOLD_WORDS } from './goldNames';
 import { nearest, stemOf, wordList } from './spelling';
@@ -71,7 +70,8 @@ function splitCompound(word: string): string[] | undefined {
   return undefined;
 }
 
-const mended = new LRUCache<string, string[]>({ max: 20_000 });
+const MOST_REMEMBERED = 20_000;
+const mended = new Map<string, string[]>();
 
 /** The known words that a folded word stands for, or else the word itself. */
 function mend(word: string): string[] {
@@ -82,6 +82,9 @@ function mend(word: string): string[] {
   if (!parts) {
     const stem = stemOf(word);
     parts = splitCompound(stem) ?? [nearest(stem, WORTH_MENDING) ?? stem];
+    if (mended.size >= MOST_REMEMBERED) {
+      mended.clear();
+    }
     mended.set(word, parts);
   }
   return parts;
@@ -89,7 +92,9 @@ function mend(word: string): string[] {
 
 export function mendAll(words: string[]): string[] {
   const parts: string[] = [];
-  words.forEach(word => parts.push(...mend(word)));
+  for (const word of words) {
+    mend(word).forEach(part => parts.push(part));
+  }
   return parts;
 }
 

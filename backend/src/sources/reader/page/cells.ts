@@ -9,7 +9,7 @@ import {
 } from '../language/numbers';
 import { agreedSubject, type Subject } from '../language/subject';
 import type { GridCell } from './grid';
-import type { Piece } from './layout';
+import { labelsIn, type Piece } from './layout';
 
 export interface Cell extends GridCell {
   labels: Label[];
@@ -25,7 +25,7 @@ export interface Cell extends GridCell {
 export function cellOf(pieces: Piece[], { element, from, to }: GridCell): Cell {
   const own = pieces.slice(element.start, element.end);
   const tokens = own.map(piece => piece.token);
-  const labels = tokens.flatMap(t => (t.type === 'label' ? [t.label] : []));
+  const labels = labelsIn(pieces, element);
   const sides = [...new Set(labels.flatMap(label => label.sides))];
   const isLink = own.some(piece => piece.isLink);
   const isOverPair = to - from === 2;

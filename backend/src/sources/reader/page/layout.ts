@@ -1,5 +1,5 @@
 // Turns elements into the pieces that a visitor sees, in reading order.
-import { foldText, westernDigits } from '@rates/contract';
+import { foldText } from '@rates/contract';
 import { labelOf, nameIn, type Label } from '../language/labels';
 import { CERTAINTY } from '../language/subject';
 import { BLANK_TOKEN, tokensOf, type Token } from '../language/tokens';
@@ -7,6 +7,7 @@ import { checkLimit } from '../limits';
 import { chosenKind, shownValue } from './controls';
 import { textIn, type Element } from './markup';
 import { labelOfFlag, labelOfPicture } from './pictures';
+import { TextRun } from './textRun';
 
 export interface Piece {
   token: Token;
@@ -22,18 +23,19 @@ export interface Piece {
 }
 
 const tags = (names: string) => new Set(names.split(' '));
-const UNSEEN = tags('script style title select textarea svg del s strike');
+const UNSEEN = tags('script style title textarea svg del s strike');
 const INLINE = tags(
-  'span b i u em strong font small big sup sub bdi bdo abbr nobr mark code ins o:p img br wbr input',
+  'span b i u em strong font small big sup sub bdi bdo abbr nobr mark code ins o:p img wbr',
 );
 const LINKS = tags('a button');
 /** A link with more pieces is a whole card, or was never closed. */
 const LONGEST_LINK = 3;
+const FEWEST_STACKED = 3;
 const FIRST_LINES = 16;
 const LONGEST_NAME = 40;
 const MARGINS = tags('header footer nav aside marquee template');
 const MINOR_CLASS =
-  /ticker|marquee|^(?!.*(?:md|lg)[:-]).*(?<!\S)(?:hidden|hide|d-none)(?!\S)/i;
+  /ticker|marquee|(?<!\S)(?:hidden|hide|d-none)(?!\S)(?!.*(?:md|lg)[:-])(?<!(?:md|lg)[:-].*)/i;
 const STANDS_APART = /buy|sell|\b(?:tab|btn)\b/i;
 const HIDDEN_STYLE = /display\s*:\s*none/i;
 
@@ -46,9 +48,14 @@ export function labelsIn(
   pieces: Piece[],
   { start, end }: { start: number; end: number },
 ): Label[] {
-  return pieces
-    .slice(start, end)
-    .flatMap(({ token }) => (token.type === 'label' ? [token.label] : []));
+  const labels: Label[] = [];
+  for (let at = start; at < end; at++) {
+    const label = labelAt(pieces, at);
+    if (label) {
+      labels.push(label);
+    }
+  }
+  return labels;
 }
 
 /** Counts the tokens that pass a test in any range of pieces, at once. */
@@ -66,42 +73,33 @@ export function counterOf(
 /** Also gives each element its range of pieces. */
 export function layOut(root: Element): Piece[] {
   const pieces: Piece[] = [];
+  // Menus, headings and units come again and again.
+  const known = new Map<string, Token[]>();
+  const run = new TextRun();
   let numbers = 0;
   let isChecked = false;
-  let text = '';
-  // Kept apart, since slicing a string that is still growing copies it all.
-  let ending = '';
 
-  function append(more: string): void {
-    text += more;
-    ending = (ending + more).slice(-16);
-  }
-
-  function add(token: Token, box: Element, isMinor: boolean): void {
-    checkLimit(
-      'pieces',
-      pieces.push({
-        token,
-        box,
-        text: text.slice(0, 300),
-        isMinor,
-        isLink: false,
-        isChecked,
-      }),
-    );
+  function add(token: Token, box: Element, isMinor: boolean, text = ''): void {
+    const piece = { token, box, text, isMinor, isLink: false, isChecked };
+    checkLimit('pieces', pieces.push(piece));
     isChecked &&= token.type === 'blank';
     numbers += token.type === 'number' ? 1 : 0;
   }
 
   function endRun(box: Element, isMinor: boolean): void {
-    text = text.trim();
-    const flag = labelOfFlag(text);
-    if (flag) {
-      add({ type: 'label', label: flag }, box, isMinor);
-    } else if (text !== '') {
-      tokensOf(text).forEach(token => add(token, box, isMinor));
+    const text = run.take();
+    if (text === '') {
+      return;
     }
-    text = ending = '';
+    let tokens = known.get(text);
+    if (!tokens) {
+      const flag = labelOfFlag(text);
+      tokens = flag ? [{ type: 'label', label: flag }] : tokensOf(text);
+      known.set(text, tokens);
+    }
+    for (const token of tokens) {
+      add(token, box, isMinor, text.slice(0, 300));
+    }
   }
 
   function visitChildren(parent: Element, box: Element, isMinor: boolean) {
@@ -109,50 +107,40 @@ export function layOut(root: Element): Piece[] {
     let isStack: boolean | undefined;
     for (const child of parent.children) {
       if (typeof child === 'string') {
-        // Editors leave spaces of no width, even inside numbers.
-        const words = child.replaceAll('\u200B', '');
-        const isJoined =
-          words === '' ||
-          continuesNumber(ending, words) ||
-          continuesWord(ending, words);
-        append(isJoined ? words : ` ${words}`);
-        continue;
-      }
-      if (child.tag === 'select' && chosenKind(child)) {
-        endRun(box, isMinor);
-        append(chosenKind(child));
-        endRun(box, isMinor);
-      }
-      if (UNSEEN.has(child.tag)) {
-        continue;
-      }
-      const picture = labelOfPicture(child);
-      if (picture) {
-        add({ type: 'label', label: picture }, box, isMinor);
-      }
-      if (child.tag === 'br') {
-        append(' ');
+        run.append(child);
+      } else if (child.tag === 'br') {
+        run.append(' ');
         if ((isStack ??= isStackOfNames(parent))) {
           endRun(box, isMinor);
         }
-      } else if (child.attributes.type?.toLowerCase() === 'radio') {
-        endRun(box, isMinor);
-        isChecked = 'checked' in child.attributes;
-      } else if (child.tag === 'input') {
-        append(` ${shownValue(child)} `);
-      } else if (
-        !INLINE.has(child.tag) ||
-        isHidden(child) ||
-        STANDS_APART.test(
-          `${child.attributes.class} ${child.attributes.title}`,
-        ) ||
-        (isRow && child.tag !== 'img')
-      ) {
-        endRun(box, isMinor);
-        visitBox(child, isMinor);
-      } else {
-        visitChildren(child, box, isMinor);
+      } else if (child.tag === 'input' || child.tag === 'select') {
+        visitControl(child, box, isMinor);
+      } else if (!UNSEEN.has(child.tag)) {
+        const label = labelOfPicture(child);
+        if (label) {
+          add({ type: 'label', label }, box, isMinor);
+        }
+        if (isBox(child) || (isRow && child.tag !== 'img')) {
+          endRun(box, isMinor);
+          visitBox(child, isMinor);
+        } else {
+          visitChildren(child, box, isMinor);
+        }
       }
+    }
+  }
+
+  function visitControl(control: Element, box: Element, isMinor: boolean) {
+    const kind = control.tag === 'select' ? chosenKind(control) : '';
+    if (kind) {
+      endRun(box, isMinor);
+      run.append(kind);
+      endRun(box, isMinor);
+    } else if (control.attributes.type?.toLowerCase() === 'radio') {
+      endRun(box, isMinor);
+      isChecked = 'checked' in control.attributes;
+    } else {
+      run.append(` ${shownValue(control)} `);
     }
   }
 
@@ -162,7 +150,7 @@ export function layOut(root: Element): Piece[] {
       isInMinor ||
       hidden ||
       MARGINS.has(box.tag) ||
-      MINOR_CLASS.test(box.attributes.class ?? '');
+      (!!box.attributes.class && MINOR_CLASS.test(box.attributes.class));
     const numbersBefore = numbers;
     box.start = pieces.length;
     visitChildren(box, box, isMinor);
@@ -185,6 +173,16 @@ export function layOut(root: Element): Piece[] {
   return pieces;
 }
 
+function isBox(element: Element): boolean {
+  const { class: classes = '', title = '' } = element.attributes;
+  return (
+    !INLINE.has(element.tag) ||
+    isHidden(element) ||
+    STANDS_APART.test(classes) ||
+    STANDS_APART.test(title)
+  );
+}
+
 function isLink({ tag, attributes }: Element): boolean {
   return (
     LINKS.has(tag) ||
@@ -194,18 +192,22 @@ function isLink({ tag, attributes }: Element): boolean {
 }
 
 function isHidden({ attributes }: Element): boolean {
-  return 'hidden' in attributes || HIDDEN_STYLE.test(attributes.style ?? '');
+  const { hidden, style } = attributes;
+  return hidden !== undefined || (!!style && HIDDEN_STYLE.test(style));
 }
 
 /** Elsewhere a line break parts the words of one name or heading. */
 function isStackOfNames({ children }: Element): boolean {
+  if (children.length < 2 * FEWEST_STACKED - 1) {
+    return false;
+  }
   const lines = children.slice(0, FIRST_LINES).map(textIn);
   const codes = lines
     .filter(line => line.length <= LONGEST_NAME)
     .flatMap(line => nameIn(labelOf(foldText(line))) ?? [])
     .filter(({ certainty }) => certainty === CERTAINTY.named)
     .map(({ code }) => code);
-  return new Set(codes).size > 2;
+  return new Set(codes).size >= FEWEST_STACKED;
 }
 
 /** Three or more spans side by side are cells; fewer are parts of one phrase. */
@@ -220,22 +222,4 @@ function isRowOfCells({ tag, children, attributes }: Element): boolean {
   }
   const fewest = attributes.class?.includes('tabs') ? 2 : 3;
   return cells >= fewest && tag !== 'td' && tag !== 'th';
-}
-
-/** Editors split numbers with tags, as in `48.<b>25</b>`. */
-function continuesNumber(before: string, next: string): boolean {
-  const [head] = /[\d.,]+$/.exec(westernDigits(before)) ?? [];
-  if (!head) {
-    return false;
-  }
-  const [tail] = /^[\d.,]+/.exec(westernDigits(next.slice(0, 16))) ?? [];
-  const mayBeUnitCount = /^1(00)?$/.test(head) && /^\d/.test(tail ?? '');
-  return (
-    !!tail && !mayBeUnitCount && /^\d+[.,]\d*$|^\d{1,3}$/.test(head + tail)
-  );
-}
-
-/** As in `<b>B</b>uy`. */
-function continuesWord(before: string, next: string): boolean {
-  return /^[a-z]/.test(next) && /(?:^|\s)[A-Z]$/.test(before);
 }

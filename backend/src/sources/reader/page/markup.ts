@@ -12,6 +12,10 @@ export interface Element {
   end: number;
 }
 
+// Object literals take a shape for each set of keys, and V8 would compile the
+// reader again for every new one. Objects with no prototype share one shape.
+const NO_ATTRIBUTES: Element['attributes'] = Object.create(null);
+
 /** Can ignore an end tag, given the place of its name. */
 class SelectiveParser extends Parser {
   ignores?: (start: number, end: number) => boolean;
@@ -28,18 +32,24 @@ export function parseMarkup(
   text: string,
   xmlMode: boolean,
 ): [Element, ...Element[]] {
-  let open = elementOf('', {}, undefined);
+  let open = elementOf('', undefined);
   const elements: [Element, ...Element[]] = [open];
   // A download that was cut short may end in the middle of a price.
   const whole = text.slice(0, text.lastIndexOf('>') + 1) || text;
   const parser = new SelectiveParser(
     {
-      onopentag(tag, attributes) {
-        const element = elementOf(tag, attributes, open);
+      onopentagname(tag) {
+        const element = elementOf(tag, open);
         checkLimit('nesting', element.depth);
         checkLimit('elements', elements.push(element));
         open.children.push(element);
         open = element;
+      },
+      onattribute(name, value) {
+        if (open.attributes === NO_ATTRIBUTES) {
+          open.attributes = Object.create(null);
+        }
+        open.attributes[name] ??= value;
       },
       onclosetag() {
         open = open.parent ?? open;
@@ -70,12 +80,9 @@ function isStray(tag: string, open: Element): boolean {
   );
 }
 
-function elementOf(
-  tag: string,
-  attributes: Record<string, string>,
-  parent: Element | undefined,
-): Element {
+function elementOf(tag: string, parent: Element | undefined): Element {
   const depth = parent ? parent.depth + 1 : 0;
+  const attributes = NO_ATTRIBUTES;
   return { tag, attributes, children: [], parent, depth, start: 0, end: 0 };
 }
 

@@ -1,6 +1,6 @@
 // Finds the "Transfers" that is a menu's item, though it is no link and may
 // share a row with prices.
-import { isStrange, nameIn, type Label } from '../language/labels';
+import { isStrange, nameIn, plainLabel, type Label } from '../language/labels';
 import { counterOf, labelsIn, type Piece } from './layout';
 import { closest, isTitle, shownChildren, type Element } from './markup';
 
@@ -25,7 +25,7 @@ export function disarmMenus(pieces: Piece[]): void {
   for (const piece of items) {
     piece.token = {
       type: 'label',
-      label: { sides: [], kinds: [], unknown: 1 },
+      label: plainLabel(1),
     };
   }
 

@@ -1,6 +1,6 @@
 // Names the currency of a row or card that has no words for it.
 import { CURRENCY_CODES, foldText } from '@rates/contract';
-import { isStrange, labelOf, nameIn } from '../language/labels';
+import { isStrange, labelOf, nameIn, plainLabel } from '../language/labels';
 import { CERTAINTY, type Subject } from '../language/subject';
 import { counterOf, labelsIn } from './layout';
 import { closest, type Element } from './markup';
@@ -54,7 +54,7 @@ export function nameByMarkup({ pieces, panes }: Sheet, elements: Element[]) {
       !labelsIn(pieces, card).some(nameIn)
     ) {
       const label =
-        first.token.type === 'label' ? first.token.label : labelOf('');
+        first.token.type === 'label' ? first.token.label : plainLabel(0);
       const subject = { ...name, certainty: CERTAINTY.place };
       first.token = { type: 'label', label: { ...label, subject } };
     }

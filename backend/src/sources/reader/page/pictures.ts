@@ -1,7 +1,13 @@
 // Flags and picture headings, read from their descriptions and file names.
 import { foldText } from '@rates/contract';
 import { currencyOfCountry } from '../language/currencyNames';
-import { labelOf, labelOfName, onlySide, type Label } from '../language/labels';
+import {
+  labelOf,
+  labelOfName,
+  onlySide,
+  plainLabel,
+  type Label,
+} from '../language/labels';
 import { agreedSubject, CERTAINTY } from '../language/subject';
 import type { Element } from './markup';
 
@@ -20,17 +26,21 @@ export function labelOfFlag(text: string): Label | undefined {
         String.fromCodePoint((letter.codePointAt(0) ?? 0) - EMOJI_OFFSET),
       ),
     );
-  return subject ? { subject, sides: [], kinds: [], unknown: 0 } : undefined;
+  return subject ? plainLabel(0, subject) : undefined;
 }
 
 export function labelOfPicture({
   tag,
   attributes,
 }: Element): Label | undefined {
+  const { class: classes = '' } = attributes;
+  return tag === 'img' || (classes !== '' && /flag|fi-/i.test(classes))
+    ? labelOfNames(attributes)
+    : undefined;
+}
+
+function labelOfNames(attributes: Element['attributes']): Label | undefined {
   const { alt, title, src, class: classes = '' } = attributes;
-  if (tag !== 'img' && !/flag|fi-/i.test(classes)) {
-    return undefined;
-  }
   const address = attributes['data-src'] ?? src ?? '';
   const file = address.split(/[?#]/)[0]?.split('/').at(-1)?.split('.')[0] ?? '';
   const names = [
@@ -61,5 +71,5 @@ export function labelOfPicture({
         : [],
     ),
   );
-  return subject && { subject, sides: [], kinds: [], unknown: 0 };
+  return subject && plainLabel(0, subject);
 }

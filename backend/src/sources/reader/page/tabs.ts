@@ -1,6 +1,6 @@
 // Ties tabs and accordions to the panes that they open.
 import { nameIn, type Kind, type Label } from '../language/labels';
-import type { Piece } from './layout';
+import { labelsIn, type Piece } from './layout';
 import { closest, type Element } from './markup';
 
 export interface Tab {
@@ -9,20 +9,9 @@ export interface Tab {
   piece: Piece;
 }
 
-const POINTERS = ['aria-controls', 'data-target', 'data-bs-target', 'data-tab'];
 /** In pieces: its words, with an icon or two. */
 const LONGEST_TAB = 3;
 const OPEN_CLASS = /(?<![a-z])(active|selected|current)\b/i;
-
-/** The nearest few elements round a tab's words, which carry its attributes. */
-function wrappersOf({ box }: Piece): Element[] {
-  const wrappers: Element[] = [];
-  closest(
-    box,
-    each => each.end - each.start > LONGEST_TAB || !wrappers.push(each),
-  );
-  return wrappers;
-}
 
 export function panesOf(
   pieces: Piece[],
@@ -30,24 +19,23 @@ export function panesOf(
 ): Map<Element, Label> {
   const byTarget = new Map<string | undefined, Label>();
   const byOwnId = new Map<string | undefined, Label>();
-  for (const piece of pieces) {
-    const label = piece.token.type === 'label' ? piece.token.label : undefined;
-    if (label && (label.kinds[0] || label.isAboutRates || nameIn(label))) {
-      for (const { attributes } of wrappersOf(piece)) {
-        const targets = POINTERS.flatMap(name => attributes[name] ?? []);
-        const [, anchor] = /^#(.+)/.exec(attributes.href ?? '') ?? [];
-        [...targets, anchor].forEach(id =>
-          byTarget.set(id?.replace('#', ''), label),
-        );
-        byOwnId.set(attributes.id, label);
-      }
+  for (const tab of elements) {
+    const { id } = tab.attributes;
+    const target = targetOf(tab);
+    const label =
+      (id || target) && tab.end - tab.start <= LONGEST_TAB
+        ? labelsIn(pieces, tab).find(mayNamePane)
+        : undefined;
+    if (label && target) {
+      byTarget.set(target.replace('#', ''), label);
+    }
+    if (label && id) {
+      byOwnId.set(id, label);
     }
   }
-  byTarget.delete(undefined);
-  byOwnId.delete(undefined);
 
   const panes = new Map<Element, Label>();
-  for (const pane of elements) {
+  for (const pane of byTarget.size + byOwnId.size > 0 ? elements : []) {
     const label =
       byTarget.get(pane.attributes.id) ??
       byOwnId.get(pane.attributes['aria-labelledby']);
@@ -58,15 +46,29 @@ export function panesOf(
   return panes;
 }
 
-export function openTab(tabs: Tab[]): Tab | undefined {
-  const open = tabs.filter(
-    ({ piece }) =>
-      piece.isChecked ||
-      wrappersOf(piece).some(
-        ({ attributes }) =>
-          attributes['aria-selected'] === 'true' ||
-          OPEN_CLASS.test(attributes.class ?? ''),
-      ),
+function targetOf({ attributes }: Element): string | undefined {
+  return (
+    attributes['aria-controls'] ??
+    attributes['data-target'] ??
+    attributes['data-bs-target'] ??
+    attributes['data-tab'] ??
+    (attributes.href?.startsWith('#') ? attributes.href : undefined)
   );
+}
+
+function mayNamePane(label: Label): boolean {
+  return label.kinds.length > 0 || label.isAboutRates || !!nameIn(label);
+}
+
+export function openTab(tabs: Tab[]): Tab | undefined {
+  const isMarked = ({ attributes }: Element) =>
+    attributes['aria-selected'] === 'true' ||
+    OPEN_CLASS.test(attributes.class ?? '');
+  const open = tabs.filter(({ piece }) => {
+    const marked = closest(piece.box, isMarked);
+    return (
+      piece.isChecked || (marked && marked.end - marked.start <= LONGEST_TAB)
+    );
+  });
   return open.length === 1 ? open[0] : undefined;
 }
