@@ -31,7 +31,7 @@ export function describeApp(
     beforeAll(async () => {
       app.demo = await startDemo(demoOptions);
       browser = await launchBrowser();
-    }, 180_000);
+    });
     afterEach(async () => {
       const ended = visits.splice(0);
       await Promise.all(ended.map(({ page }) => page.context().close()));

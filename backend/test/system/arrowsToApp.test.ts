@@ -201,4 +201,4 @@ it('shows the arrows of a simple model, whatever is lost on the way', async () =
     numRuns: 6,
     endOnFailure: true,
   });
-}, 180_000);
+});

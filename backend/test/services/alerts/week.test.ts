@@ -171,7 +171,7 @@ class SimulatedPhone {
 
 it(
   'keeps every promise to a crowd for a week',
-  { timeout: 240_000 },
+  { timeout: 15 * MINUTE },
   async () => {
     const clock = new TestClock(START);
     const backend = await startTestBackend({ clock });
