@@ -1,10 +1,11 @@
 // Picks one reading for each code from all that a page offers.
 import { SIDES, type PricePair } from '@rates/contract';
 import type { PageReading, Reading } from '../types';
-import { LONGEST_TICKER } from './figures';
 import type { Offer, Offers } from './offers';
 
 type Choice = Omit<PageReading, 'datedAt'>;
+
+const LONGEST_TICKER = 3;
 
 export function chooseReadings({ offers, refused }: Offers): Choice {
   // A list out of sight that the page contradicts is out of date as a whole.

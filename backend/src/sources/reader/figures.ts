@@ -17,6 +17,3 @@ export interface PriceList {
   /** Not what a visitor sees first: hidden, in the page's margins, or data. */
   minor: boolean;
 }
-
-/** In currencies. */
-export const LONGEST_TICKER = 3;

@@ -7,7 +7,7 @@ import {
   type Side,
   type Ticks,
 } from '@rates/contract';
-import { LONGEST_TICKER, type Figure, type PriceList } from './figures';
+import type { Figure, PriceList } from './figures';
 import type { Kind } from './language/labels';
 import { CERTAINTY } from './language/subject';
 import {
@@ -103,7 +103,8 @@ function settleReferences(lists: PriceList[]): PriceList[] {
       .flatMap(list => list.figures)
       .filter(figure => !isReference(figure) && figure.kind !== 'other'),
   );
-  const kind = own > LONGEST_TICKER || own >= references ? 'other' : undefined;
+  // One stray price must not cost the central bank its own page.
+  const kind = own >= Math.min(2, references) ? 'other' : undefined;
   return lists.map(list => ({
     ...list,
     figures: list.figures.map(f => (isReference(f) ? { ...f, kind } : f)),

@@ -126,6 +126,36 @@ describe('a page with no table', () => {
           divs(side, ...CASH_RATES.map(r => r.cash[at])),
         ),
       ),
+      'a grid with a column of unknown numbers':
+        divs('Currency', 'Revaluation', 'Buy', 'Sell', 'History') +
+        eachCash(r => divs(r.code, r.transfer[0], ...r.cash, '<img>')),
+      'whole columns under one header':
+        divs('Currency', 'Buy', 'Sell') +
+        divs(
+          divs(...CASH_RATES.map(r => r.code)),
+          ...[0, 1].map(at => divs(...CASH_RATES.map(r => r.cash[at]))),
+        ),
+      'cards with flag emoji': eachCash(r =>
+        divs(
+          String.fromCodePoint(
+            ...[...r.country].map(letter => 0x1f185 + letter.charCodeAt(0)),
+          ),
+          labelled(r.cash),
+        ),
+      ),
+      'cards named only in an attribute': eachCash(
+        r => `<div data-currency=${r.code}>${labelled(r.cash)}</div>`,
+      ),
+      'a tab for each currency': `<ul>${eachCash(r => `<li><a href="#${r.country}">${r.code}</a></li>`)}</ul>${eachCash(r => `<div id=${r.country}>${labelled(r.cash)}</div>`)}`,
+      'sides among many classes': eachCash(
+        r =>
+          `<div><h4>${r.name}</h4>${['buy', 'sell'].map((side, at) => `<p class="card-text views-field views-field-field-${side}">${r.cash[at]}</p>`).join('')}</div>`,
+      ),
+      'a grid above one of interest rates':
+        divs('Currency', 'Buy', 'Sell') +
+        eachCash(r => divs(r.code, ...r.cash)) +
+        divs('Currency', 'Monthly', 'Yearly') +
+        divs('SEK', 3.5, 4.5),
       'a carousel that repeats its slides': [1, 2]
         .map(() => eachCash(r => divs(r.code, labelled(r.cash))))
         .join(''),
@@ -221,6 +251,21 @@ describe('data', () => {
       "a converter's options": inSite(
         `<select>${eachCash(r => `<option data-sell=${r.cash[1]} data-buy=${r.cash[0]}>${r.name}</option>`)}</select>`,
       ),
+      'fields in lists of one': json(
+        CASH_RATES.map(r => ({
+          title: [{ value: r.name }],
+          field_buy: [{ value: r.cash[0] }],
+          field_sell: [{ value: r.cash[1] }],
+        })),
+      ),
+      'a list with a withdrawn and an unknown currency': json({
+        defaultCurrency: 'GBP',
+        rates: [
+          ...CASH_RATES.map(r => ({ name: r.code, ...sides(r.cash) })),
+          { name: 'CHF', isActive: false, buy: 33.1, sell: 33.4 },
+          { name: 'Kwanza', buy: 60.1, sell: 60.4 },
+        ],
+      }),
       'a table in a string': json({ html: CASH_TABLE }),
       'a table that a script writes': inSite(
         `<script>document.write('${CASH_TABLE}')</script>`,

@@ -144,6 +144,14 @@ describe('a bad row', () => {
     ).toEqual({ EUR: CASH.EUR });
   });
 
+  it('does not take an unknown column for a missing price', () => {
+    const page =
+      divs('Currency', 'Revaluation', 'Buy', 'Sell') +
+      divs('USD', 47.9, 48.1, 'closed') +
+      divs('EUR', 52.1, 52.3, 52.7);
+    expect(prices(page)).toEqual({ EUR: CASH.EUR });
+  });
+
   it("does not give an unknown currency's prices to a blank one", () => {
     const page =
       divs('', 'Buy', 'Sell') +
@@ -282,7 +290,23 @@ describe("the prices' date", () => {
     expect(
       read(`<div>${stamp}</div><h2>Exchange rates</h2>${CASH_TABLE}`, {
         sourceId,
+        now: Date.parse('2027-01-01'),
       }).datedAt,
+    ).toBe(time && Date.parse(time));
+  });
+
+  it.each([
+    ['tomorrow is the time of the read', '2026-06-02', '2026-06-01T12:00:00Z'],
+    ['next year is no date', '2027-06-01', null],
+    [
+      'a day and month that could be swapped is the one that has been',
+      '04/09/2026',
+      '2026-04-08T22:00:00Z',
+    ],
+  ])('of %s', (_, date, time) => {
+    const now = Date.parse('2026-06-01T12:00:00Z');
+    expect(
+      read(`<p>Rates as of ${date}</p>${CASH_TABLE}`, { now }).datedAt,
     ).toBe(time && Date.parse(time));
   });
 });

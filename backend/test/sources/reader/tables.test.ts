@@ -384,6 +384,67 @@ describe('a table with one pair of prices', () => {
       "yesterday's rates": `${CASH_TABLE}<h2>Yesterday's rates</h2>${TRANSFER_TABLE}`,
       "another section's heading": `<div><h2>Transfers</h2><p>Send money home from anywhere abroad.</p></div>${CASH_TABLE}`,
       'a converter': `<select>${tags('option', ['EUR', 'USD'])}</select><input value="100"> Buy Sell <b>4810.00</b>${CASH_TABLE}`,
+      'every currency in one cell': table(
+        HEADER,
+        row(
+          ...[0, 1, 2].map(at =>
+            [usd, eur, sar].map(cells => cells[at]).join('<br>'),
+          ),
+        ),
+      ),
+      'only classes for names': table(
+        HEADER,
+        eachCash(r =>
+          row(`<i class="icon icon-${r.code.toLowerCase()}"></i>`, ...r.cash),
+        ),
+      ),
+      'one class on every row': table(
+        HEADER,
+        body.replaceAll('<tr>', '<tr class=usd>'),
+      ),
+      'headings over a price and its change': table(
+        '<tr><td><td colspan=2>Buy<td colspan=2>Sell</tr>',
+        eachCash(r =>
+          row(r.code, r.cash[0], '0.02', r.cash[1], '<img src=up.gif>'),
+        ),
+      ),
+      'spaces of no width': table(
+        HEADER,
+        eachCash(r =>
+          row(
+            r.code,
+            ...r.cash.map(p => `<b>${p.slice(0, -1)}&#8203;</b>${p.at(-1)}`),
+          ),
+        ),
+      ),
+      'a note on yen in the header': table(
+        '<tr><td>Today<td colspan=2>JPY per 100</tr>',
+        HEADER,
+        body,
+      ),
+      'a metal priced in dollars': table(
+        HEADER,
+        body,
+        row('Silver (USD)', 31.1, 31.3),
+      ),
+      'kroner and yuan to the dollar':
+        CASH_TABLE +
+        table(
+          HEADER,
+          row('SEK', 10.5, 10.6),
+          row('NOK', 10.9, 11.1),
+          row('DKK', 6.9, 7),
+          row('CNY', 7.2, 7.3),
+        ),
+      'interest marked only in its headings':
+        CASH_TABLE + table(row('', 'Bid %', 'Offer %'), row('SEK', 4.2, 4.5)),
+      'interest under a second header': table(
+        HEADER,
+        body,
+        row('Currency', 'Monthly', 'Yearly'),
+        row('SEK', 3.5, 4.5),
+      ),
+      'a titled interest table above': `<h2>Interest rates</h2>${table(row('USD', 1.5, 2.5), row('EUR', 0.5, 1.5))}${CASH_TABLE}`,
       'a copy for phones': `${CASH_TABLE}<div class="phones">${eachCash(r => `<p>${r.name} Buy ${r.cash[0]} Sell ${r.cash[1]}</p>`)}</div>`,
     }),
   )('is read with %s', (_, page) => {

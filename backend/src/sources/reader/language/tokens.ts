@@ -10,7 +10,7 @@ import {
   UNREADABLE,
   type Amount,
 } from './numbers';
-import { isKnownWord } from './vocabulary';
+import { isIdleWord, isKnownWord } from './vocabulary';
 
 export type Token =
   | { type: 'label'; label: Label }
@@ -47,6 +47,13 @@ const PROSE: Token = {
   label: plainLabel(20),
 };
 
+/** No digits, signs or initials. */
+const PLAIN_WORDS = /^[a-zء-ي]{2,}(?: [a-zء-ي]{2,})*$/;
+/** By their number of words. */
+const PLAIN_TOKENS = Array.from({ length: 15 }, (_, words): Token[] => [
+  { type: 'label', label: plainLabel(words) },
+]);
+
 export function tokensOf(text: string): Token[] {
   // Most of a page is bare numbers and prose, which need none of the rest.
   if (BARE_NUMBER.test(text)) {
@@ -66,6 +73,12 @@ export function tokensOf(text: string): Token[] {
   if (NOTHING.test(folded)) {
     // "- / -" stands for two prices.
     return folded.split(/(?<=-) ?\//).map(() => BLANK_TOKEN);
+  }
+  if (PLAIN_WORDS.test(folded)) {
+    const words = folded.split(' ');
+    if (words.every(isIdleWord)) {
+      return PLAIN_TOKENS[words.length] ?? [PROSE];
+    }
   }
   if (!/\d/.test(folded)) {
     return labelsOf(folded);

@@ -3,9 +3,10 @@ import { KEY_NAME_WORDS, NAME_WORDS, OTHER_CODES } from './currencyNames';
 import { GOLD_WORDS } from './goldNames';
 import { nearest, stemOf, wordList } from './spelling';
 
+// تشتري and تبيع are the customer's side, which `labels.ts` turns round.
 const SENSES = {
-  buy: 'buy buys buying bought bid purchase purchases purchasing شراء شرا يشتري نشتري مشتري',
-  sell: 'sell sells selling sold ask offer sale sales بيع يبيع نبيع مبيع مباع',
+  buy: 'buy buys buying bought bid purchase purchases purchasing شراء شرا يشتري تشتري نشتري مشتري',
+  sell: 'sell sells selling sold ask offer sale sales بيع يبيع تبيع نبيع مبيع مباع',
   cash: 'cash banknote banknotes note notes bn نقد نقدي نقدا نقدية بنكنوت كاش',
   transfer:
     'transfer transfers cashless noncash remittance remittances wire tt tr trf trans telegraphic تحويل تحويلات تحاويل حوالة حوالات',
@@ -101,4 +102,8 @@ export function mendAll(words: string[]): string[] {
 /** For a word that has been mended. */
 export function isMeaningful(word: string): boolean {
   return KNOWN.has(word) || OTHER_CODES.has(word) || /^k\d/.test(word);
+}
+
+export function isIdleWord(word: string): boolean {
+  return !mend(word).some(isMeaningful);
 }

@@ -15,6 +15,7 @@ export interface Element {
 // Object literals take a shape for each set of keys, and V8 would compile the
 // reader again for every new one. Objects with no prototype share one shape.
 const NO_ATTRIBUTES: Element['attributes'] = Object.create(null);
+const NO_CHILDREN: Element['children'] = [];
 
 /** Can ignore an end tag, given the place of its name. */
 class SelectiveParser extends Parser {
@@ -42,7 +43,7 @@ export function parseMarkup(
         const element = elementOf(tag, open);
         checkLimit('nesting', element.depth);
         checkLimit('elements', elements.push(element));
-        open.children.push(element);
+        adopt(open, element);
         open = element;
       },
       onattribute(name, value) {
@@ -60,7 +61,7 @@ export function parseMarkup(
         if (typeof last === 'string') {
           children[children.length - 1] = last + part;
         } else {
-          children.push(part);
+          adopt(open, part);
         }
       },
     },
@@ -80,10 +81,27 @@ function isStray(tag: string, open: Element): boolean {
   );
 }
 
+/** Most elements have one child, and a first `push` makes room for seventeen. */
+function adopt(parent: Element, child: Element | string): void {
+  if (parent.children.length === 0) {
+    parent.children = [child];
+  } else {
+    parent.children.push(child);
+  }
+}
+
 function elementOf(tag: string, parent: Element | undefined): Element {
   const depth = parent ? parent.depth + 1 : 0;
   const attributes = NO_ATTRIBUTES;
-  return { tag, attributes, children: [], parent, depth, start: 0, end: 0 };
+  return {
+    tag,
+    attributes,
+    children: NO_CHILDREN,
+    parent,
+    depth,
+    start: 0,
+    end: 0,
+  };
 }
 
 export function childElements(element: Element): Element[] {
