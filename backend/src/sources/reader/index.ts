@@ -14,6 +14,7 @@ import { checkLimit } from './limits';
 import { offersOf } from './offers';
 import { dateOfPrices } from './pageDate';
 import { listOfRows, PARTICULARS } from './particulars';
+import { settleReferences } from './references';
 import { refusalOf } from './refusal';
 
 export interface ReadOptions {
@@ -44,7 +45,9 @@ export function readPage(
   const isGold = sourceId !== undefined && isGoldSourceId(sourceId);
   const { readings, skipped } = chooseReadings(
     offersOf(
-      known?.figures.length ? [known] : document.lists,
+      known?.figures.length
+        ? [known]
+        : settleReferences(document.lists, sourceId === 'cbe'),
       isGold ? code => GOLD_ITEMS.some(item => item === code) : isCurrencyCode,
       usd ? toPounds(usd) : undefined,
     ),

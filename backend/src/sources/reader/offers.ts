@@ -7,7 +7,7 @@ import {
   type Side,
   type Ticks,
 } from '@rates/contract';
-import type { Figure, PriceList } from './figures';
+import type { PriceList } from './figures';
 import type { Kind } from './language/labels';
 import { CERTAINTY } from './language/subject';
 import {
@@ -39,7 +39,7 @@ export function offersOf(
   usd: number | undefined,
 ): Offers {
   const result: Offers = { offers: [], refused: [] };
-  const wanted = settleReferences(lists).map(list => {
+  const wanted = lists.map(list => {
     const figures = list.figures.filter(
       (figure): figure is Priced =>
         figure.kind !== 'other' && isWanted(figure.subject.code),
@@ -86,29 +86,6 @@ export function offersOf(
     }
   }
   return result;
-}
-
-/** A bank may print the central bank's prices too. Alone, they are the page's own. */
-function settleReferences(lists: PriceList[]): PriceList[] {
-  const isReference = (figure: Figure) => figure.kind === 'reference';
-  const countCodes = (figures: Figure[]) =>
-    new Set(figures.filter(f => f.amount.value > 0).map(f => f.subject.code))
-      .size;
-  const references = countCodes(
-    lists.flatMap(list => list.figures.filter(isReference)),
-  );
-  const own = countCodes(
-    lists
-      .filter(list => !list.minor || list.figures.some(isReference))
-      .flatMap(list => list.figures)
-      .filter(figure => !isReference(figure) && figure.kind !== 'other'),
-  );
-  // One stray price must not cost the central bank its own page.
-  const kind = own >= Math.min(2, references) ? 'other' : undefined;
-  return lists.map(list => ({
-    ...list,
-    figures: list.figures.map(f => (isReference(f) ? { ...f, kind } : f)),
-  }));
 }
 
 /** Another country's branch lists the pound as a foreign currency. */

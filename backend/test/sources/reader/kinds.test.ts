@@ -106,6 +106,7 @@ it.each(
     'a title that is a link': `<h3><a href=/list>Transfer rates</a></h3>${TRANSFER_TABLE}`,
     'a title above a remark': `<h3>Transfers</h3><p>Note: these may vary without any notice</p>${TRANSFER_TABLE}`,
     'a caption below': `<figure>${TRANSFER_TABLE}<figcaption>Transfers</figcaption></figure>`,
+    'a remark below': `${TRANSFER_TABLE}<p>* The above rates apply to transfers only.</p>`,
     'an accordion': `<h4><a href="#one">Transfers</a></h4><div id=one>${TRANSFER_TABLE}</div>`,
     'a radio button': `<input type=radio> Cash <input type=radio checked> Transfer ${TRANSFER_TABLE}`,
     'a drop-down list': `<select><option>Cash<option selected>Transfer</select>${TRANSFER_TABLE}`,
@@ -121,6 +122,7 @@ it.each(
     'tabs that are repeated over their panes': `${divs('Transfers', 'Cash')}<div>Transfers</div><div>${TRANSFER_TABLE}</div><div>Cash</div><div>${CASH_TABLE}</div>`,
     'tabs of spans': `<p class=tabs>${tags('span', ['Transfers', 'Cash'])}</p><div>${TRANSFER_TABLE}</div><div>${CASH_TABLE}</div>`,
     'a plain tab for cash': `<a href="#c">Exchange rates</a><a href="#t">Transfer rates</a><div id=c>${CASH_TABLE}</div><div id=t>${TRANSFER_TABLE}</div>`,
+    'tabs with whole addresses': `<a href="/rates#c">Cash</a><a href="/rates#t">Transfers</a><div id=t>${TRANSFER_TABLE}</div><div id=c>${CASH_TABLE}</div>`,
     'panes that name their tabs': `<button id=c>Cash</button><button id=t>Transfers</button><div aria-labelledby=t>${TRANSFER_TABLE}</div><div aria-labelledby=c>${CASH_TABLE}</div>`,
     'panes named out of order': `<ul><li>Cash<li>Transfers</ul><div class=transfer>${TRANSFER_TABLE}</div><div class=cash>${CASH_TABLE}</div>`,
     'captions below': `<div>${TRANSFER_TABLE}<p>Transfer rates</p></div><div>${CASH_TABLE}<p>Cash rates</p></div>`,
@@ -197,5 +199,10 @@ describe("the central bank's prices", () => {
   it('are read from its own page, whatever a ticker says', () => {
     const page = `<header>USD Buy 47 Sell 47.1</header><h1>Central Bank of Egypt rates</h1>${CASH_TABLE}`;
     expect(prices(page)).toEqual(CASH);
+  });
+
+  it('are its own beside any other list, when it is the source', () => {
+    const page = `<p>USD Buy 48.1 Sell 48.2 EUR Buy 52.3 Sell 52.7</p><h1>CBE rates</h1>${CASH_TABLE}`;
+    expect(prices(page, { sourceId: 'cbe' })).toEqual(CASH);
   });
 });

@@ -111,6 +111,7 @@ describe('a bad row', () => {
     [48.1, 4.82, /sell 4.82 is out of line/],
     [-48.1, 48.2, /buy -48.1 is out of line/],
     ['48.1O', 48.2, /buy price is not one clear number/],
+    ['48.1<sup>1</sup>', 48.2, /buy price is not one clear number/],
     ['48 .10', 48.2, /buy price is not one clear number/],
     [48.1, '48..2', /sell price is not one clear number/],
     [48.1, 'call us', /not one clear number/],

@@ -408,6 +408,11 @@ describe('a table with one pair of prices', () => {
           row(r.code, r.cash[0], '0.02', r.cash[1], '<img src=up.gif>'),
         ),
       ),
+      'footnote marks on its headings': table(
+        row('', 'Buy<sup>1</sup>', 'Sell<sup>2</sup>'),
+        body,
+      ),
+      "last week's rates": `${CASH_TABLE}<h2>Last week</h2>${TRANSFER_TABLE}`,
       'spaces of no width': table(
         HEADER,
         eachCash(r =>

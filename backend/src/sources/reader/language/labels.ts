@@ -57,6 +57,7 @@ const REWORDINGS: [RegExp, string][] = [
   // A converter and foreign exchange, not transfers and cash.
   [/تحويل (?:ال)?عمل(?:ه|ات)|النقد الاجنبي/g, 'currency'],
   [/['’]s\b/g, ''],
+  [/last (?:week|month|year)/g, 'previous'],
   // A remark, not a banknote.
   [/^(?:please |important )?note\b(?! (?:buy|sell|rate))/g, 'remark'],
   [/[%٪](?<=(?:buy|sell|bid|offer|ask|شراء|بيع).{1,12})/g, ' interest '],

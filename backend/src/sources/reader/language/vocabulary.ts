@@ -25,8 +25,8 @@ const SENSES = {
   not: 'non غير',
   rate: 'rate rates price prices سعر أسعار',
   filler:
-    'against vs versus in مقابل أمام exchange foreign fx forex currency currencies name code symbol iso value amount bank we our the of for and to from at as on today daily current latest last update updated date time spot official client customer customers united arab arabia great new gram type incoming outgoing inward outward transactions ' +
-    'piastre piastres piaster piasters pt قرش قروش عملة عملات صرف أجنبي أجنبية اسم رمز كود بنك اليوم آخر تحديث تاريخ من إلى في و أوراق عميل عملاء جرام عيار',
+    'against vs versus in مقابل أمام exchange foreign fx forex currency currencies name code symbol iso value amount bank we our the of for and to from at as on today daily current latest last update updated date time spot official client customer customers united arab arabia great new gram type incoming outgoing inward outward transactions above apply only ' +
+    'piastre piastres piaster piasters pt قرش قروش عملة عملات صرف أجنبي أجنبية اسم رمز كود بنك اليوم آخر تحديث تاريخ من إلى في و أوراق عميل عملاء جرام عيار أعلاه فقط',
 };
 export type Sense = keyof typeof SENSES;
 

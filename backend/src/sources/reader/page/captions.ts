@@ -98,6 +98,7 @@ function isInMenu(sheet: Sheet, caption: Caption, list: number): boolean {
   }
   return (
     isLink ||
+    'onclick' in box.attributes ||
     (isMinor &&
       !sheet.pieces[list]?.isMinor &&
       !!closest(box, ({ tag }) => tag === 'nav' || tag === 'aside')) ||
@@ -146,7 +147,7 @@ function stripEndingAt(sheet: Sheet, last: Caption): Caption[] {
     const caption = captionAt(sheet, at);
     const isSibling =
       caption?.piece.box.tag === last.piece.box.tag &&
-      Math.abs(caption.piece.box.depth - last.piece.box.depth) <= 1;
+      caption.piece.box.depth === last.piece.box.depth;
     if (isSibling && strip.every(({ kind }) => kind !== caption.kind)) {
       strip.unshift(caption);
     } else if (sheet.pieces[at]?.token.type !== 'blank') {

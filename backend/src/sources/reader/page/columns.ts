@@ -119,7 +119,8 @@ export function rowRound(
 export function stacksOf(columns: Heading[], values: Value[]): Value[][] {
   const cells = cellsAmong(values);
   const row = closest(cells[0]?.box, box => holds(box, cells.at(-1)?.at ?? 0));
-  const stacks = (row ? shownChildren(row) : [])
+  const children = row ? shownChildren(row) : [];
+  const stacks = (children.length <= LONGEST_ROW ? children : [])
     .map(stack => cells.filter(({ at }) => holds(stack, at)))
     .filter(stack => stack.length > 0);
   // As many rows as columns could be either way round, unless they are cells.

@@ -35,7 +35,7 @@ const FIRST_LINES = 16;
 const LONGEST_NAME = 40;
 const MARGINS = tags('header footer nav aside marquee template');
 const MINOR_CLASS =
-  /ticker|marquee|(?<!\S)(?:hidden|hide|d-none)(?!\S)(?!.*(?:md|lg)[:-])(?<!(?:md|lg)[:-].*)/i;
+  /ticker|marquee|^(?!.*(?:md|lg)[:-]).*(?<!\S)(?:hidden|hide|d-none)(?!\S)/i;
 const STANDS_APART = /buy|sell|\b(?:tab|btn)\b/i;
 const HIDDEN_STYLE = /display\s*:\s*none/i;
 
@@ -115,6 +115,8 @@ export function layOut(root: Element): Piece[] {
         }
       } else if (child.tag === 'input' || child.tag === 'select') {
         visitControl(child, box, isMinor);
+      } else if (child.tag === 'sup' && /^\d$/.test(textIn(child))) {
+        run.appendRaised(textIn(child));
       } else if (!UNSEEN.has(child.tag)) {
         const label = labelOfPicture(child);
         if (label) {
@@ -185,9 +187,7 @@ function isBox(element: Element): boolean {
 
 function isLink({ tag, attributes }: Element): boolean {
   return (
-    LINKS.has(tag) ||
-    'onclick' in attributes ||
-    (tag === 'span' && /\bbtn\b/.test(attributes.class ?? ''))
+    LINKS.has(tag) || (tag === 'span' && /\bbtn\b/.test(attributes.class ?? ''))
   );
 }
 

@@ -10,7 +10,7 @@ import {
 import type { Piece } from './layout';
 import { childElements, closest, holds, type Element } from './markup';
 import type { PlacedFigure, Sheet } from './sheet';
-import { openTab } from './tabs';
+import { opensPane, openTab, tabLinkedTo } from './tabs';
 
 /** Figures under one caption or strip of tabs, or under none. */
 interface Section {
@@ -63,16 +63,28 @@ function kindOfList(
   count: number,
 ): Kind | undefined {
   const [first = 0, last = 0] = [list[0]?.at, list.at(-1)?.at];
-  const pane = closest(sheet.pieces[first]?.box, box => sheet.panes.has(box));
+  const box = sheet.pieces[first]?.box;
+  const pane = closest(box, each => !!kindOf(sheet.panes.get(each)));
   // A caption inside the pane is nearer to the list than the pane's tab.
   if (pane && !captions.some(({ at }) => holds(pane, at))) {
     return kindOf(sheet.panes.get(pane));
   }
   if (captions.length > 1) {
-    const named = closest(sheet.pieces[first]?.box, box => !!kindInNames(box));
+    const named = closest(box, each => !!kindInNames(each));
     return named && !holds(named, captions[0]?.at ?? 0)
       ? kindInNames(named)
-      : (count > 1 ? captions[index] : openTab(captions))?.kind;
+      : (
+          tabLinkedTo(captions, box) ??
+          (count > 1 ? captions[index] : openTab(captions))
+        )?.kind;
+  }
+  // Another pane's tab is no caption.
+  if (
+    captions[0] &&
+    opensPane(captions[0]) &&
+    closest(box, each => sheet.panes.has(each))
+  ) {
+    return undefined;
   }
   const caption = index === 0 ? captions[0] : undefined;
   return (caption ?? captionAfter(sheet, last))?.kind;

@@ -60,6 +60,21 @@ function mayNamePane(label: Label): boolean {
   return label.kinds.length > 0 || label.isAboutRates || !!nameIn(label);
 }
 
+export function opensPane({ piece: { box } }: Tab): boolean {
+  return [box, box.parent].some(each => each && targetOf(each));
+}
+
+/** In a strip of tabs, even a whole address points at a pane of this page. */
+export function tabLinkedTo(
+  tabs: Tab[],
+  box: Element | undefined,
+): Tab | undefined {
+  return tabs.find(({ piece }) => {
+    const [, id] = piece.box.attributes.href?.split('#') ?? [];
+    return id && closest(box, pane => pane.attributes.id === id);
+  });
+}
+
 export function openTab(tabs: Tab[]): Tab | undefined {
   const isMarked = ({ attributes }: Element) =>
     attributes['aria-selected'] === 'true' ||

@@ -1,6 +1,8 @@
 import { westernDigits } from '@rates/contract';
 
 const MAY_CONTINUE = /^[a-z\p{Nd}.,٫٬]/u;
+/** A letter that touches a number makes it unreadable. */
+const GARBLE = 'x';
 
 /** Joins the texts of elements that share a line. */
 export class TextRun {
@@ -20,6 +22,16 @@ export class TextRun {
         (continuesNumber(before, more) || continuesWord(before, more));
       this.text += isJoined ? more : ` ${more}`;
       this.ending = isJoined ? before + more : more;
+    }
+  }
+
+  /** After words it marks a footnote. After a digit it may also be a decimal. */
+  appendRaised(digit: string): void {
+    if (/\p{Nd}$/u.test(this.ending.slice(-1))) {
+      this.text += GARBLE;
+      this.ending = GARBLE;
+    } else if (/[.,٫]$/.test(this.ending.slice(-1))) {
+      this.append(digit);
     }
   }
 
