@@ -13,12 +13,13 @@ import type { PageBytes, ReadOutcome, ReadTask } from './readerWorker';
 import { SourceError } from './sourceError';
 import type { PageReading } from './types';
 
-// A thread costs some 35 MB, so the second runs only beside a stuck page.
+// A thread costs some 50 MB, so the second runs only beside a stuck page.
 const THREADS = 2;
 const STUCK_AFTER_MS = 2 * SECOND;
 // Longer than the gap between staggered polls, so that one thread stays warm.
 const IDLE_MS = 15 * SECOND;
-const HEAP = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 4 };
+// A smaller young generation saves a little memory, and costs much more CPU.
+const HEAP = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 24 };
 
 export class ReaderPool {
   // Pages queue here, so that a page's time limit starts with its turn.
