@@ -121,7 +121,8 @@ export class Collector {
       book => book.id !== id,
     );
     try {
-      return await sources.poll(id, { usd: marketDollar(others, clock.now()) });
+      const now = clock.now();
+      return await sources.poll(id, { usd: marketDollar(others, now), now });
     } catch (error) {
       return error instanceof SourceError
         ? error

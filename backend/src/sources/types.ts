@@ -30,6 +30,8 @@ export interface PageReading {
 export interface ReadHints {
   /** The approximate dollar rate, which settles units. */
   usd?: Ticks;
+  /** The time of the read, which the prices' date never passes. */
+  now?: number;
 }
 
 /** The collector's view of the sites. */

@@ -5,6 +5,7 @@ import {
   CASH,
   CASH_TABLE,
   divs,
+  eachCash,
   HEADER,
   inSite,
   prices,
@@ -212,6 +213,31 @@ describe('a page in doubt', () => {
     expect(() => read(page as string)).toThrow(
       failure('unreadable', cause as RegExp),
     );
+  });
+
+  it('leaves out a row that the bank has hidden', () => {
+    const hidden = row('CHF', 50.1, 50.4).replace('<tr', '<tr hidden');
+    const rows = eachCash(r => row(r.code, ...r.cash));
+    expect(prices(table(HEADER, hidden, rows))).toEqual(CASH);
+  });
+
+  it('takes Swift prices for transfers, and a Swift code for nothing', () => {
+    const header = row('Currency', 'Swift buy', 'Selling (SWIFT)');
+    expect(prices(table(header, row('USD', 48.1, 48.2)))).toEqual({
+      USD: '48.1/48.2 transfer',
+    });
+    expect(prices(`<p>Swift:</p>${CASH_TABLE}`)).toEqual(CASH);
+  });
+
+  it('takes no price that has a tenor', () => {
+    const forward = table(
+      row('Currency', 'Tenor', 'Buy', 'Sell'),
+      row('GBP', '3 months', 63.1, 63.6),
+      row('CHF', '3 months', 56.1, 56.6),
+    );
+    expect(prices(CASH_TABLE + forward)).toEqual(CASH);
+    const ranges = divs('1 month', '3 months', '6 months');
+    expect(prices(ranges + CASH_TABLE)).toEqual(CASH);
   });
 
   it('ignores all of a hidden list that the page contradicts', () => {

@@ -56,6 +56,11 @@ const REWORDINGS: [RegExp, string][] = [
   [/oppositesell/g, 'buy'],
   // A converter and foreign exchange, not transfers and cash.
   [/تحويل (?:ال)?عمل(?:ه|ات)|النقد الاجنبي/g, 'currency'],
+  // Alone, it introduces the bank's code.
+  [
+    /\bswift (?=buy|sell|rate)|(?<=(?:buy|sell)(?:ing)? \(?)swift\b/g,
+    'transfer ',
+  ],
   [/['’]s\b/g, ''],
   [/last (?:week|month|year)/g, 'previous'],
   // A remark, not a banknote.

@@ -1,6 +1,12 @@
 // What a table's cell holds, and whose it is.
 import type { Side } from '@rates/contract';
-import { asHeading, kindOf, type Kind, type Label } from '../language/labels';
+import {
+  asHeading,
+  kindOf,
+  labelOf,
+  type Kind,
+  type Label,
+} from '../language/labels';
 import {
   isUnitCount,
   priceAmong,
@@ -8,8 +14,9 @@ import {
   type Amount,
 } from '../language/numbers';
 import { agreedSubject, type Subject } from '../language/subject';
+import type { Token } from '../language/tokens';
 import type { GridCell } from './grid';
-import { labelsIn, type Piece } from './layout';
+import type { Piece } from './layout';
 
 export interface Cell extends GridCell {
   labels: Label[];
@@ -22,10 +29,15 @@ export interface Cell extends GridCell {
   isLink: boolean;
 }
 
+// A row with a term is a forward price, however its table is headed.
+const TENOR = /^\p{Nd}{1,2} ?(?:months?|[أا]شهر|شهور|شهر)$/iu;
+const FORWARD: Token = { type: 'label', label: labelOf('forward') };
+
 export function cellOf(pieces: Piece[], { element, from, to }: GridCell): Cell {
   const own = pieces.slice(element.start, element.end);
-  const tokens = own.map(piece => piece.token);
-  const labels = labelsIn(pieces, element);
+  const isTenor = TENOR.test(own[0]?.text ?? '');
+  const tokens = isTenor ? [FORWARD] : own.map(piece => piece.token);
+  const labels = tokens.flatMap(t => (t.type === 'label' ? [t.label] : []));
   const sides = [...new Set(labels.flatMap(label => label.sides))];
   const isLink = own.some(piece => piece.isLink);
   const isOverPair = to - from === 2;

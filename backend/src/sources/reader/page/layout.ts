@@ -30,6 +30,7 @@ const INLINE = tags(
 const LINKS = tags('a button');
 /** A link with more pieces is a whole card, or was never closed. */
 const LONGEST_LINK = 3;
+const LONGEST_ROW = 16;
 const FEWEST_STACKED = 3;
 const FIRST_LINES = 16;
 const LONGEST_NAME = 40;
@@ -157,8 +158,11 @@ export function layOut(root: Element): Piece[] {
     box.start = pieces.length;
     visitChildren(box, box, isMinor);
     endRun(box, isMinor);
-    if (hidden && numbers - numbersBefore < 2) {
-      // A closed tab holds prices of its own. A hidden cell is only in the way.
+    const isLoneRow =
+      box.tag === 'tr' && pieces.length - box.start <= LONGEST_ROW;
+    if (hidden && (numbers - numbersBefore < 2 || isLoneRow)) {
+      // A closed tab holds prices of its own. A hidden cell is only in the way,
+      // and a hidden row may be a price that the bank has withdrawn.
       pieces.length = box.start;
       numbers = numbersBefore;
       box.children = [];

@@ -76,8 +76,10 @@ export function parseMarkup(
 /** Browsers let no end tag inside a table close what is outside it. */
 function isStray(tag: string, open: Element): boolean {
   return (
+    tag !== open.tag &&
     closest(open, each => each.tag === tag || each.tag === 'table')?.tag !==
-      tag && tag !== 'br'
+      tag &&
+    tag !== 'br'
   );
 }
 

@@ -12,7 +12,7 @@ export class TextRun {
 
   append(written: string): void {
     // Editors leave spaces of no width, even inside numbers.
-    const more = written.replaceAll('\u200B', '');
+    const more = written.replace(/\u200B/g, '');
     if (this.text === '') {
       this.text = this.ending = more;
     } else if (more !== '') {
