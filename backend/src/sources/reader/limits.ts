@@ -11,8 +11,8 @@ const LIMITS = {
 } as const;
 
 export function checkLimit(name: keyof typeof LIMITS, count: number): void {
-  const [limit, unit] = LIMITS[name];
-  if (count > limit) {
+  if (count > LIMITS[name][0]) {
+    const [limit, unit] = LIMITS[name];
     throw new SourceError(
       'unreadable',
       `The page has more than ${limit.toLocaleString('en')} ${unit}.`,

@@ -1,7 +1,7 @@
 // Finds the data that a page holds out of sight.
 import type { PriceList } from '../figures';
 import { kindInNames } from '../page/captions';
-import { ownText, textIn, type Element } from '../page/markup';
+import { hasAttributes, ownText, textIn, type Element } from '../page/markup';
 import { mayHoldPrices, readData, type DataReader } from './fields';
 
 function hasPriceAttribute({ attributes }: Element): boolean {
@@ -26,8 +26,11 @@ export function dataIn(
     if (element.tag === 'script' && mayHoldPrices(ownText(element))) {
       readScript(ownText(element)).forEach(list => lists.push(list));
     }
-    const { id = '', value } = element.attributes;
-    if (mayHoldPrices(id)) {
+    if (!hasAttributes(element)) {
+      continue;
+    }
+    const { id, value } = element.attributes;
+    if (id && mayHoldPrices(id)) {
       // As in `ctl00_lblUSDBuy`, of which the last parts are the field's name.
       records.push({
         kind: kindInNames(element),

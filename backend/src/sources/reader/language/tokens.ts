@@ -10,6 +10,7 @@ import {
   UNREADABLE,
   type Amount,
 } from './numbers';
+import { remembered } from './remembered';
 import { isIdleWord, isKnownWord } from './vocabulary';
 
 export type Token =
@@ -48,20 +49,41 @@ const PROSE: Token = {
 };
 
 /** No digits, signs or initials. */
-const PLAIN_WORDS = /^[a-zء-ي]{2,}(?: [a-zء-ي]{2,})*$/;
+const PLAIN_WORD = /^[a-zء-ي]{2,}$/;
+/** Its words, one by one, may be the "nil" or "لا يوجد" of an empty cell. */
+const WORD_FOR_NOTHING = /^(?:na|nil|null|لا)$/;
 /** By their number of words. */
 const PLAIN_TOKENS = Array.from({ length: 15 }, (_, words): Token[] => [
   { type: 'label', label: plainLabel(words) },
 ]);
 
-export function tokensOf(text: string): Token[] {
-  // Most of a page is bare numbers and prose, which need none of the rest.
+// A site's words recur, though its phrases do not.
+const isIdleAsWritten = remembered(written => {
+  const word = foldText(written.normalize('NFKC'));
+  return (
+    PLAIN_WORD.test(word) && !WORD_FOR_NOTHING.test(word) && isIdleWord(word)
+  );
+});
+
+/** Most of a page is bare numbers and idle words, which need none of the rest. */
+export function plainTokensOf(text: string): Token[] | undefined {
   if (BARE_NUMBER.test(text)) {
     return [{ type: 'number', amount: { value: Number(text) } }];
   }
   if (BARE_PERCENTAGE.test(text)) {
     return [ASIDE];
   }
+  const words = text.length > LONGEST_LABEL ? undefined : text.split(' ');
+  return words?.every(isIdleAsWritten)
+    ? (PLAIN_TOKENS[words.length] ?? [PROSE])
+    : undefined;
+}
+
+export function tokensOf(text: string): Token[] {
+  return plainTokensOf(text) ?? mixedTokensOf(text);
+}
+
+function mixedTokensOf(text: string): Token[] {
   if (
     text.length > LONGEST_LABEL &&
     !HAS_FRACTION_OR_SIDE.test(text) &&
@@ -73,12 +95,6 @@ export function tokensOf(text: string): Token[] {
   if (NOTHING.test(folded)) {
     // "- / -" stands for two prices.
     return folded.split(/(?<=-) ?\//).map(() => BLANK_TOKEN);
-  }
-  if (PLAIN_WORDS.test(folded)) {
-    const words = folded.split(' ');
-    if (words.every(isIdleWord)) {
-      return PLAIN_TOKENS[words.length] ?? [PROSE];
-    }
   }
   if (!/\d/.test(folded)) {
     return labelsOf(folded);

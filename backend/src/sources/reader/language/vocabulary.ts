@@ -1,6 +1,7 @@
 // The words that head a rates table, and the mending of words that nearly do.
 import { KEY_NAME_WORDS, NAME_WORDS, OTHER_CODES } from './currencyNames';
 import { GOLD_WORDS } from './goldNames';
+import { remembered } from './remembered';
 import { nearest, stemOf, wordList } from './spelling';
 
 // تشتري and تبيع are the customer's side, which `labels.ts` turns round.
@@ -71,24 +72,14 @@ function splitCompound(word: string): string[] | undefined {
   return undefined;
 }
 
-const MOST_REMEMBERED = 20_000;
-const mended = new Map<string, string[]>();
+const partsOf = remembered(word => {
+  const stem = stemOf(word);
+  return splitCompound(stem) ?? [nearest(stem, WORTH_MENDING) ?? stem];
+});
 
 /** The known words that a folded word stands for, or else the word itself. */
 function mend(word: string): string[] {
-  if (word.length > LONGEST_COMPOUND) {
-    return [word];
-  }
-  let parts = mended.get(word);
-  if (!parts) {
-    const stem = stemOf(word);
-    parts = splitCompound(stem) ?? [nearest(stem, WORTH_MENDING) ?? stem];
-    if (mended.size >= MOST_REMEMBERED) {
-      mended.clear();
-    }
-    mended.set(word, parts);
-  }
-  return parts;
+  return word.length > LONGEST_COMPOUND ? [word] : partsOf(word);
 }
 
 export function mendAll(words: string[]): string[] {

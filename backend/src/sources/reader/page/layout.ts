@@ -2,10 +2,15 @@
 import { foldText } from '@rates/contract';
 import { labelOf, nameIn, type Label } from '../language/labels';
 import { CERTAINTY } from '../language/subject';
-import { BLANK_TOKEN, tokensOf, type Token } from '../language/tokens';
+import {
+  BLANK_TOKEN,
+  plainTokensOf,
+  tokensOf,
+  type Token,
+} from '../language/tokens';
 import { checkLimit } from '../limits';
 import { chosenKind, shownValue } from './controls';
-import { textIn, type Element } from './markup';
+import { hasAttributes, textIn, type Element } from './markup';
 import { labelOfFlag, labelOfPicture } from './pictures';
 import { TextRun } from './textRun';
 
@@ -92,7 +97,7 @@ export function layOut(root: Element): Piece[] {
     if (text === '') {
       return;
     }
-    let tokens = known.get(text);
+    let tokens = plainTokensOf(text) ?? known.get(text);
     if (!tokens) {
       const flag = labelOfFlag(text);
       tokens = flag ? [{ type: 'label', label: flag }] : tokensOf(text);
@@ -119,7 +124,7 @@ export function layOut(root: Element): Piece[] {
       } else if (child.tag === 'sup' && /^\d$/.test(textIn(child))) {
         run.appendRaised(textIn(child));
       } else if (!UNSEEN.has(child.tag)) {
-        const label = labelOfPicture(child);
+        const label = hasAttributes(child) && labelOfPicture(child);
         if (label) {
           add({ type: 'label', label }, box, isMinor);
         }
@@ -148,7 +153,7 @@ export function layOut(root: Element): Piece[] {
   }
 
   function visitBox(box: Element, isInMinor: boolean): void {
-    const hidden = isHidden(box);
+    const hidden = hasAttributes(box) && isHidden(box);
     const isMinor =
       isInMinor ||
       hidden ||
@@ -180,12 +185,12 @@ export function layOut(root: Element): Piece[] {
 }
 
 function isBox(element: Element): boolean {
-  const { class: classes = '', title = '' } = element.attributes;
+  const { tag, attributes } = element;
   return (
-    !INLINE.has(element.tag) ||
+    !INLINE.has(tag) ||
     isHidden(element) ||
-    STANDS_APART.test(classes) ||
-    STANDS_APART.test(title)
+    STANDS_APART.test(attributes.class ?? '') ||
+    STANDS_APART.test(attributes.title ?? '')
   );
 }
 
@@ -216,6 +221,9 @@ function isStackOfNames({ children }: Element): boolean {
 
 /** Three or more spans side by side are cells; fewer are parts of one phrase. */
 function isRowOfCells({ tag, children, attributes }: Element): boolean {
+  if (children.length < 2) {
+    return false;
+  }
   let cells = 0;
   for (const child of children) {
     if (typeof child !== 'string') {

@@ -68,18 +68,20 @@ export function parseMarkup(
     { xmlMode },
   );
   parser.ignores = (start, end) =>
-    !xmlMode && isStray(whole.slice(start, end).toLowerCase(), open);
+    !xmlMode && isStray(whole.slice(start, end), open);
   parser.end(whole);
   return elements;
 }
 
 /** Browsers let no end tag inside a table close what is outside it. */
-function isStray(tag: string, open: Element): boolean {
+function isStray(written: string, open: Element): boolean {
+  if (written === open.tag) {
+    return false;
+  }
+  const tag = written.toLowerCase();
   return (
-    tag !== open.tag &&
     closest(open, each => each.tag === tag || each.tag === 'table')?.tag !==
-      tag &&
-    tag !== 'br'
+      tag && tag !== 'br'
   );
 }
 
@@ -104,6 +106,11 @@ function elementOf(tag: string, parent: Element | undefined): Element {
     start: 0,
     end: 0,
   };
+}
+
+/** Most elements have none, and each look-up of one is slow. */
+export function hasAttributes({ attributes }: Element): boolean {
+  return attributes !== NO_ATTRIBUTES;
 }
 
 export function childElements(element: Element): Element[] {

@@ -115,10 +115,10 @@ function readingOrder(
   pieces: Piece[],
   entries: (Entry | undefined)[],
 ): number[] {
-  const order = [...pieces.keys()];
-  for (const entry of new Set(entries)) {
+  const order = pieces.map((_, at) => at);
+  for (const entry of new Set(entries.filter(each => !!each))) {
     const marks = order
-      .slice(entry?.start ?? 0, entry?.end ?? 0)
+      .slice(entry.start, entry.end)
       .filter(
         at =>
           pieces[at]?.token.type === 'number' || onlySide(labelAt(pieces, at)),

@@ -1,7 +1,7 @@
 // Ties tabs and accordions to the panes that they open.
 import { nameIn, type Kind, type Label } from '../language/labels';
 import { labelsIn, type Piece } from './layout';
-import { closest, type Element } from './markup';
+import { closest, hasAttributes, type Element } from './markup';
 
 export interface Tab {
   /** "Exchange rates", beside "Interest rates", has none. */
@@ -19,7 +19,7 @@ export function panesOf(
 ): Map<Element, Label> {
   const byTarget = new Map<string | undefined, Label>();
   const byOwnId = new Map<string | undefined, Label>();
-  for (const tab of elements) {
+  for (const tab of elements.filter(hasAttributes)) {
     const { id } = tab.attributes;
     const target = targetOf(tab);
     const label =

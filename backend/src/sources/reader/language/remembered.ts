@@ -1,0 +1,21 @@
+const MOST_REMEMBERED = 20_000;
+
+/** Works each word out once, and forgets them all when there are too many. */
+export function remembered<Result>(
+  workOut: (word: string) => Result,
+): (word: string) => Result {
+  const results = new Map<string, Result>();
+  return word => {
+    let result = results.get(word);
+    if (result === undefined) {
+      // A slice of a page would keep the whole page in memory.
+      const copy = structuredClone(word);
+      result = workOut(copy);
+      if (results.size >= MOST_REMEMBERED) {
+        results.clear();
+      }
+      results.set(copy, result);
+    }
+    return result;
+  };
+}
