@@ -12,6 +12,7 @@ import { listsOf } from './page/lists';
 import { parseMarkup, type Element } from './page/markup';
 import { disarmMenus } from './page/menus';
 import { nameByMarkup } from './page/nameless';
+import { withNoticedKind } from './page/notices';
 import { readSequence } from './page/sequence';
 import type { Sheet } from './page/sheet';
 import { readTables } from './page/tables';
@@ -85,7 +86,8 @@ function readEmbedded(
   nameByMarkup(sheet, elements);
   readTables(sheet, elements);
   readSequence(sheet);
-  return { lists: [...listsOf(sheet), ...inData], page: { sheet, elements } };
+  const shown = withNoticedKind(listsOf(sheet), pieces, elements);
+  return { lists: [...shown, ...inData], page: { sheet, elements } };
 }
 
 function parseFeed(text: string): unknown {

@@ -12,6 +12,7 @@ import type { Kind } from './language/labels';
 import { CERTAINTY } from './language/subject';
 import {
   LIKELY_DOLLAR,
+  mayAllBePerDollar,
   poundsOf,
   scaleOf,
   type Priced,
@@ -47,12 +48,20 @@ export function offersOf(
     return { list, figures, codes: new Set(figures.map(f => f.subject.code)) };
   });
 
+  // Where each currency has a list of its own, the others vouch for the yuan's.
+  const hasLoneLists = wanted.some(
+    ({ figures, codes }) => codes.size === 1 && !mayAllBePerDollar(figures),
+  );
+
   // The longest list settles the dollar for the others.
   let dollar = usd;
   for (const { list, figures, codes } of wanted.sort(
     (a, b) => b.codes.size - a.codes.size,
   )) {
-    const scale = pricesThePound(list) ? undefined : scaleOf(figures, dollar);
+    const mayBeForeign =
+      pricesThePound(list) ||
+      (mayAllBePerDollar(figures) && !(hasLoneLists && codes.size === 1));
+    const scale = mayBeForeign ? undefined : scaleOf(figures, dollar);
     // One figure is a coincidence, and all blanks are a template to fill in.
     if (
       figures.length < 2 ||

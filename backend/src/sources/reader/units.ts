@@ -139,6 +139,10 @@ function isPerDollar({ subject: { code }, amount }: Priced): boolean {
   return isNear(amount.value, perDollar, DRIFT);
 }
 
+export function mayAllBePerDollar(figures: Priced[]): boolean {
+  return figures.every(figure => !figure.amount.value || isPerDollar(figure));
+}
+
 function isLikely(dollar: number, code: PriceCode, hint: number | undefined) {
   return hint
     ? isNear(dollar, hint, isCurrencyCode(code) ? LEEWAY : GOLD_LEEWAY)

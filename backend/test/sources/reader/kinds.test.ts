@@ -107,6 +107,9 @@ it.each(
     'a title above a remark': `<h3>Transfers</h3><p>Note: these may vary without any notice</p>${TRANSFER_TABLE}`,
     'a caption below': `<figure>${TRANSFER_TABLE}<figcaption>Transfers</figcaption></figure>`,
     'a remark below': `${TRANSFER_TABLE}<p>* The above rates apply to transfers only.</p>`,
+    'a sentence above': `<p>Please note that the following exchange rates are applicable to incoming wire transfers only, and may change at any time of day without prior notice; for cash, ask at a branch.</p><h2>Exchange rates</h2>${TRANSFER_TABLE}`,
+    'a sentence far below': `${TRANSFER_TABLE}<p>Call 19666</p><p>Rates shown are for non-cash transactions.</p>`,
+    'an Arabic sentence': `<p>عميلنا العزيز، الأسعار الموضحة أدناه خاصة بالتحويلات فقط وقابلة للتغيير دون إخطار مسبق</p>${TRANSFER_TABLE}`,
     'an accordion': `<h4><a href="#one">Transfers</a></h4><div id=one>${TRANSFER_TABLE}</div>`,
     'a radio button': `<input type=radio> Cash <input type=radio checked> Transfer ${TRANSFER_TABLE}`,
     'a drop-down list': `<select><option>Cash<option selected>Transfer</select>${TRANSFER_TABLE}`,
@@ -115,6 +118,39 @@ it.each(
   }),
 )('knows transfer prices by %s', (_, page) => {
   expect(prices(inSite(page))).toEqual(TRANSFERS);
+});
+
+it.each([
+  'Special rates apply to transfers above the daily limit of your account.',
+  'These rates do not apply to transfers made at any of our many branches.',
+  'The rates shown are for transfers and banknotes at any of our branches.',
+  'هذه الأسعار لا تسري على التحويلات التي تتم عبر الفروع أو الإنترنت البنكي',
+])('does not take cash prices for transfers under "%s"', sentence => {
+  expect(prices(inSite(`<p>${sentence}</p>${CASH_TABLE}`))).toEqual(CASH);
+});
+
+describe("the browser's title bar", () => {
+  const titled = (title: string, body: string) =>
+    prices(`<html><head><title>${title}</title></head><body>${body}</body>`);
+
+  it.each(['Transfer Rates | Nile Bank', 'بنك النيل - أسعار التحويلات'])(
+    'names transfer prices in "%s"',
+    title => expect(titled(title, TRANSFER_TABLE)).toEqual(TRANSFERS),
+  );
+
+  it.each([
+    'Transfers | Exchange rates | Nile Bank',
+    'Exchange rates and transfers',
+    'أسعار الصرف والتحويلات',
+    'أسعار تحويل العملات',
+  ])('names none in "%s"', title =>
+    expect(titled(title, CASH_TABLE)).toEqual(CASH),
+  );
+
+  it("gives way to the page's own labels", () => {
+    const body = `${CASH_TABLE}<h3>Transfers</h3>${TRANSFER_TABLE}`;
+    expect(titled('Transfer rates', body)).toEqual(BOTH);
+  });
 });
 
 it.each(

@@ -337,3 +337,36 @@ describe("the prices' date", () => {
     ).toBe(time && Date.parse(time));
   });
 });
+
+describe('yuan and kroner per dollar, which look like their prices in pounds', () => {
+  it('are left out of a list that holds nothing else', () => {
+    const perDollar = table(
+      HEADER,
+      row('CNY', 7.11, 7.13),
+      row('DKK', 6.52, 6.55),
+    );
+    expect(prices(CASH_TABLE + perDollar)).toEqual(CASH);
+  });
+
+  it('are taken for pounds where every currency has a list of its own', () => {
+    const feed = [
+      [{ code: 'USD', buy: 48.1, sell: 48.2 }],
+      [{ code: 'CNY', buy: 6.71, sell: 6.75 }],
+    ];
+    expect(prices(JSON.stringify(feed))).toEqual({
+      USD: CASH.USD,
+      CNY: '6.71/6.75',
+    });
+  });
+
+  it("are left out of a feed that nests them under the dollar's name", () => {
+    const feed = {
+      EGP: { USD: { buy: 48.1, sell: 48.2 }, EUR: { buy: 52.3, sell: 52.7 } },
+      USD: { CNY: { buy: 7.11, sell: 7.13 } },
+    };
+    expect(prices(JSON.stringify(feed))).toEqual({
+      USD: CASH.USD,
+      EUR: CASH.EUR,
+    });
+  });
+});

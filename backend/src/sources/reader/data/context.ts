@@ -2,12 +2,14 @@
 import { foldText, type Side } from '@rates/contract';
 import type { Figure } from '../figures';
 import { labelOf, onlySide, type Kind, type Label } from '../language/labels';
-import { agreedSubject, type Subject } from '../language/subject';
+import { agreedSubject, CERTAINTY, type Subject } from '../language/subject';
 
 export interface Context {
   subject?: Subject | undefined;
   side?: Side | undefined;
   kind?: Kind | undefined;
+  /** What the name of a field round it is for. */
+  keyedAs?: Subject['code'] | undefined;
   /** The list that its figures join. */
   figures: Figure[];
 }
@@ -36,7 +38,16 @@ export function unwrapped(value: unknown): unknown {
 
 /** Inside a field with this label. */
 export function under(outer: Context, label: Label): Context {
-  return within(outer, label.unknown < 2 ? label.subject : undefined, [label]);
+  const subject = label.unknown < 2 ? label.subject : undefined;
+  const inner = within(outer, subject, [label]);
+  if (subject?.certainty !== CERTAINTY.named) {
+    return inner;
+  }
+  // As in `{USD: {CNY: {buy: 7.1}}}`, which is no price in pounds.
+  const isCrossRate = !!outer.keyedAs && outer.keyedAs !== subject.code;
+  return isCrossRate
+    ? { ...inner, kind: 'other' }
+    : { ...inner, keyedAs: subject.code };
 }
 
 /** Inside an object such as `{code: "USD", type: "Cash", units: 1}`. */
@@ -79,6 +90,7 @@ function within(
       outer.kind === 'other'
         ? outer.kind
         : (labels.map(onlyKind).find(Boolean) ?? outer.kind),
+    keyedAs: outer.keyedAs,
     figures: outer.figures,
   };
 }
