@@ -7,7 +7,7 @@ import { readData, type DataReader } from './data/fields';
 import { literalsIn, parseLiteral } from './data/literals';
 import { dataOf } from './data/xml';
 import type { PriceList } from './figures';
-import { layOut } from './page/layout';
+import { counterOf, layOut } from './page/layout';
 import { listsOf } from './page/lists';
 import { parseMarkup, type Element } from './page/markup';
 import { disarmMenus } from './page/menus';
@@ -76,13 +76,14 @@ function readEmbedded(
   const pieces = layOut(elements[0]);
   const sheet: Sheet = {
     pieces,
+    numbersIn: counterOf(pieces, token => token.type === 'number'),
     panes: panesOf(pieces, elements),
     figures: [],
     settled: new Set(),
     headings: new Set(),
     columnKinds: new Map(),
   };
-  disarmMenus(sheet.pieces);
+  disarmMenus(sheet);
   nameByMarkup(sheet, elements);
   readTables(sheet, elements);
   readSequence(sheet);

@@ -3,11 +3,10 @@ import {
   isCurrencyCode,
   isGoldSourceId,
   toPounds,
-  type Ticks,
 } from '@rates/contract';
 import { decodeBuffer } from 'encoding-sniffer';
 import { SourceError } from '../sourceError';
-import type { PageReading, SourceId } from '../types';
+import type { PageReading, ReadHints, SourceId } from '../types';
 import { chooseReadings } from './choose';
 import { readDocument } from './documents';
 import { checkLimit } from './limits';
@@ -17,13 +16,9 @@ import { listOfRows, PARTICULARS } from './particulars';
 import { settleReferences } from './references';
 import { refusalOf } from './refusal';
 
-export interface ReadOptions {
+export interface ReadOptions extends ReadHints {
   sourceId?: SourceId | undefined;
-  /** The approximate dollar rate, which settles units. */
-  usd?: Ticks | undefined;
   contentType?: string | undefined;
-  /** The time of the read, which the prices' date never passes. */
-  now?: number | undefined;
 }
 
 /** Throws a `SourceError` where the page gives no reading at all. */

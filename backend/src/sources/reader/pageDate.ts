@@ -61,12 +61,12 @@ export function dateOfPrices(
       times.push(...timesOf(stamp, habits));
     }
   });
-  const past = times.filter(time => time <= now + FARTHEST_AHEAD);
+  const likely = times.filter(time => time <= now + FARTHEST_AHEAD);
   // Of a day and a month that could be either way round, the later is safe.
-  return past.length > 0
+  return likely.length > 0
     ? Math.min(
         now,
-        past.reduce((a, b) => Math.max(a, b)),
+        likely.reduce((a, b) => Math.max(a, b)),
       )
     : null;
 }

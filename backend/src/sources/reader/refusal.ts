@@ -2,7 +2,7 @@
 import { SourceError } from '../sourceError';
 import type { PageReading } from '../types';
 import type { Document } from './documents';
-import { ownText } from './page/markup';
+import { titleOf } from './page/markup';
 
 const FIREWALL =
   /request rejected|requested url was rejected|access denied|attention required|just a moment|incapsula incident|you have been blocked|request blocked|checking your browser|verify (?:that )?you are (?:a )?human|403 forbidden/i;
@@ -24,9 +24,8 @@ export function refusalOf(
     );
   }
   const pieces = page?.sheet.pieces ?? [];
-  const title = page?.elements.find(({ tag }) => tag === 'title');
   const texts = new Set([
-    title ? ownText(title) : '',
+    titleOf(page?.elements ?? []),
     ...pieces.map(piece => piece.text),
   ]);
   const [notice] = FIREWALL.exec([...texts].join(' ')) ?? [];

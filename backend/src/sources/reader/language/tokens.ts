@@ -83,7 +83,8 @@ export function tokensOf(text: string): Token[] {
   return plainTokensOf(text) ?? mixedTokensOf(text);
 }
 
-function mixedTokensOf(text: string): Token[] {
+/** For text that `plainTokensOf` has declined. */
+export function mixedTokensOf(text: string): Token[] {
   if (
     text.length > LONGEST_LABEL &&
     !HAS_FRACTION_OR_SIDE.test(text) &&

@@ -1,6 +1,12 @@
 // Finds the kind of a list whose columns do not give it: from a caption, a tab
 // or a name in the markup.
-import { asHeading, kindOf, labelOfName, type Kind } from '../language/labels';
+import {
+  asHeading,
+  kindOf,
+  labelOfName,
+  nameIn,
+  type Kind,
+} from '../language/labels';
 import { labelAt, type Piece } from './layout';
 import { closest, holds, isTitle, type Element } from './markup';
 import type { Sheet } from './sheet';
@@ -27,7 +33,7 @@ function captionAt(sheet: Sheet, at: number): Caption | undefined {
   const kind = kindOf(isLongTitle ? asHeading(label) : label);
   const isCaption =
     (label.sides.length === 0 || (label.sides.length === 2 && isLongTitle)) &&
-    (label.subject?.code ?? 'EGP') === 'EGP' &&
+    !nameIn(label) &&
     !sheet.headings.has(at) &&
     !BREADCRUMBS.test(piece.text);
   return kind && isCaption ? { kind, piece, at } : undefined;

@@ -4,8 +4,8 @@ import { labelOf, nameIn, type Label } from '../language/labels';
 import { CERTAINTY } from '../language/subject';
 import {
   BLANK_TOKEN,
+  mixedTokensOf,
   plainTokensOf,
-  tokensOf,
   type Token,
 } from '../language/tokens';
 import { checkLimit } from '../limits';
@@ -100,7 +100,7 @@ export function layOut(root: Element): Piece[] {
     let tokens = plainTokensOf(text) ?? known.get(text);
     if (!tokens) {
       const flag = labelOfFlag(text);
-      tokens = flag ? [{ type: 'label', label: flag }] : tokensOf(text);
+      tokens = flag ? [{ type: 'label', label: flag }] : mixedTokensOf(text);
       known.set(text, tokens);
     }
     for (const token of tokens) {

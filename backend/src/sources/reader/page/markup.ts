@@ -96,10 +96,9 @@ function adopt(parent: Element, child: Element | string): void {
 
 function elementOf(tag: string, parent: Element | undefined): Element {
   const depth = parent ? parent.depth + 1 : 0;
-  const attributes = NO_ATTRIBUTES;
   return {
     tag,
-    attributes,
+    attributes: NO_ATTRIBUTES,
     children: NO_CHILDREN,
     parent,
     depth,
@@ -124,6 +123,12 @@ export function shownChildren(element: Element): Element[] {
 
 export function ownText(element: Element): string {
   return element.children.filter(child => typeof child === 'string').join(' ');
+}
+
+/** What the browser's title bar shows. */
+export function titleOf(elements: Element[]): string {
+  const title = elements.find(({ tag }) => tag === 'title');
+  return title ? ownText(title) : '';
 }
 
 /** The words of a node, and of its children, but no deeper. */

@@ -1,8 +1,9 @@
 // Finds the "Transfers" that is a menu's item, though it is no link and may
 // share a row with prices.
 import { isStrange, nameIn, plainLabel, type Label } from '../language/labels';
-import { counterOf, labelsIn, type Piece } from './layout';
+import { labelsIn } from './layout';
 import { closest, isTitle, shownChildren, type Element } from './markup';
+import type { Sheet } from './sheet';
 
 /** In pieces. Anything longer is neither a menu nor one currency's row. */
 const LONGEST = 30;
@@ -10,8 +11,7 @@ const LONGEST = 30;
 const NEIGHBOURS = 4;
 
 /** Takes the kind from each such label. */
-export function disarmMenus(pieces: Piece[]): void {
-  const numbersIn = counterOf(pieces, token => token.type === 'number');
+export function disarmMenus({ pieces, numbersIn }: Sheet): void {
   const hasPrices = ({ start, end }: Element) => numbersIn(start, end) > 1;
   const places = new Map<Element, number>();
 

@@ -20,8 +20,10 @@ const CODE = new RegExp(
 const LONGEST_CARD = 16;
 
 /** Goes by an id, a class or a tab, which count for no more than a flag. */
-export function nameByMarkup({ pieces, panes }: Sheet, elements: Element[]) {
-  const numbersIn = counterOf(pieces, token => token.type === 'number');
+export function nameByMarkup(
+  { pieces, numbersIn, panes }: Sheet,
+  elements: Element[],
+) {
   const wordsIn = counterOf(
     pieces,
     token =>

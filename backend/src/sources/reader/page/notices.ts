@@ -4,7 +4,7 @@ import { foldText } from '@rates/contract';
 import type { PriceList } from '../figures';
 import { labelOf } from '../language/labels';
 import type { Piece } from './layout';
-import { ownText, type Element } from './markup';
+import { titleOf, type Element } from './markup';
 
 const MENTIONS_TRANSFERS = /transfer|remittance|non.?cash|تحويل|حوال/i;
 const TITLE_PARTS = /[|:–—]| - /;
@@ -47,13 +47,12 @@ export function withNoticedKind(
   pieces: Piece[],
   elements: Element[],
 ): PriceList[] {
-  const title = elements.find(({ tag }) => tag === 'title');
   const isUnlabelled = lists.every(({ figures }) =>
     figures.every(({ kind }) => kind !== 'cash' && kind !== 'transfer'),
   );
   const isForTransfers =
     isUnlabelled &&
-    ((title && isTitleOfTransfers(ownText(title))) ||
+    (isTitleOfTransfers(titleOf(elements)) ||
       pieces.some(
         ({ token, text, isLink }) =>
           token.type === 'label' &&

@@ -1,5 +1,5 @@
 // Cuts a page into runs of values, each with the headings that came before it.
-import { onlySide } from '../language/labels';
+import { nameIn, onlySide } from '../language/labels';
 import type { Value } from './columns';
 import { entriesOf, type Entry } from './entries';
 import { headingsOf, isOtherHeader, type Heading } from './headings';
@@ -75,7 +75,7 @@ export function runsOf(pieces: Piece[]): Run[] {
       headings = ++sinceHeading > LONGEST_GAP ? [] : headings;
     } else if (hasNumber) {
       isRemote ||= token.label.unknown > 0;
-    } else if (token.label.subject && token.label.subject.code !== 'EGP') {
+    } else if (nameIn(token.label)) {
       // An empty box before the name is a flag, not a price.
       values = [];
     }

@@ -78,8 +78,8 @@ export function readSequence(sheet: Sheet): void {
     if (progress?.entry !== entry) {
       progress = { entry, seen: [] };
       // A card's last words, such as a button's, are no caption for the next.
-      for (let own = entry.start; entry.isBoxed && own < entry.end; own++) {
-        if (own > at) {
+      if (entry.isBoxed) {
+        for (let own = Math.max(entry.start, at + 1); own < entry.end; own++) {
           sheet.headings.add(own);
         }
       }

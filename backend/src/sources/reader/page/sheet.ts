@@ -11,6 +11,8 @@ export interface PlacedFigure extends Figure {
 /** A page's pieces, and what the ways of reading it have made of them so far. */
 export interface Sheet {
   pieces: Piece[];
+  /** How many numbers a range of pieces holds. */
+  numbersIn: (start: number, end: number) => number;
   /** Each element that a tab opens, and the tab's label. */
   panes: Map<Element, Label>;
   figures: PlacedFigure[];
