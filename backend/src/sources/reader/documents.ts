@@ -7,12 +7,15 @@ import { readData, type DataReader } from './data/fields';
 import { literalsIn, parseLiteral } from './data/literals';
 import { dataOf } from './data/xml';
 import type { PriceList } from './figures';
-import { counterOf, layOut } from './page/layout';
+import { isNumber } from './language/tokens';
+import { layOut } from './page/layout';
 import { listsOf } from './page/lists';
-import { parseMarkup, type Element } from './page/markup';
+import type { Element } from './page/markup';
 import { disarmMenus } from './page/menus';
 import { nameByMarkup } from './page/nameless';
 import { withNoticedKind } from './page/notices';
+import { parseMarkup } from './page/parse';
+import { counterOf } from './page/pieces';
 import { readSequence } from './page/sequence';
 import type { Sheet } from './page/sheet';
 import { readTables } from './page/tables';
@@ -76,7 +79,7 @@ function readEmbedded(
   const pieces = layOut(elements[0]);
   const sheet: Sheet = {
     pieces,
-    numbersIn: counterOf(pieces, token => token.type === 'number'),
+    numbersIn: counterOf(pieces, isNumber),
     panes: panesOf(pieces, elements),
     figures: [],
     settled: new Set(),

@@ -5,10 +5,12 @@ import {
   toPounds,
 } from '@rates/contract';
 import { decodeBuffer } from 'encoding-sniffer';
+import { Sniffer } from 'encoding-sniffer/sniffer';
 import { SourceError } from '../sourceError';
 import type { PageReading, ReadHints, SourceId } from '../types';
 import { chooseReadings } from './choose';
 import { readDocument } from './documents';
+import { keepCompiled } from './keepCompiled';
 import { checkLimit } from './limits';
 import { offersOf } from './offers';
 import { dateOfPrices } from './pageDate';
@@ -58,8 +60,10 @@ export function readPage(
   };
 }
 
+keepCompiled(new Sniffer());
+
 function textOf(body: Uint8Array, contentType = ''): string {
-  checkLimit('size', body.length);
+  checkLimit.size(body.length);
   const text = decodeBuffer(Buffer.from(body), {
     transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType)?.[1],
     defaultEncoding: 'utf-8',

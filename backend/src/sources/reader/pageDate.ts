@@ -5,6 +5,8 @@ import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat.js';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
+import type { Token } from './language/tokens';
+import { placesOf } from './page/pieces';
 import type { Sheet } from './page/sheet';
 
 [customParseFormat, utc, timezone].forEach(plugin => dayjs.extend(plugin));
@@ -39,19 +41,19 @@ export function dateOfPrices(
   const places = figures.map(figure => figure.at).sort((a, b) => a - b);
   const times: number[] = [];
   let next = 0;
-  pieces.forEach(({ token, text }, at) => {
+  for (const at of placesOf(pieces, isAside)) {
     while ((places[next] ?? Infinity) < at) {
       next++;
     }
     const isAbove = (places[next] ?? Infinity) - at <= FARTHEST;
     const isBelow = at - (places[next - 1] ?? -Infinity) <= FARTHEST;
-    if (token.type !== 'aside' || !(isAbove || isBelow)) {
-      return;
+    if (!isAbove && !isBelow) {
+      continue;
     }
-    const line = foldText(text);
+    const line = foldText(pieces[at]?.text ?? '');
     const stamp = STAMP.exec(line);
     if (!stamp) {
-      return;
+      continue;
     }
     const lead =
       line.slice(0, stamp.index) ||
@@ -60,7 +62,7 @@ export function dateOfPrices(
     if (isKnownPlace || LABEL.test(lead)) {
       times.push(...timesOf(stamp, habits));
     }
-  });
+  }
   const likely = times.filter(time => time <= now + FARTHEST_AHEAD);
   // Of a day and a month that could be either way round, the later is safe.
   return likely.length > 0
@@ -69,6 +71,10 @@ export function dateOfPrices(
         likely.reduce((a, b) => Math.max(a, b)),
       )
     : null;
+}
+
+function isAside({ type }: Token): boolean {
+  return type === 'aside';
 }
 
 function timesOf(stamp: RegExpExecArray, { isDayFirst }: DateHabits): number[] {

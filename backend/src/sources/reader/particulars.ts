@@ -3,8 +3,8 @@ import type { Side } from '@rates/contract';
 import type { SourceId } from '../types';
 import type { PriceList } from './figures';
 import { priceAmong } from './language/numbers';
-import type { Piece } from './page/layout';
 import { childElements, type Element } from './page/markup';
+import type { Piece } from './page/pieces';
 import type { DateHabits } from './pageDate';
 
 interface Particulars extends DateHabits {

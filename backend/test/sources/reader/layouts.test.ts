@@ -299,3 +299,24 @@ describe('data', () => {
     expect(() => prices(page)).toThrow(/buy and sell labels/);
   });
 });
+
+it.each(
+  Object.entries({
+    'every tag in capitals': CASH_TABLE.replace(/<[^>]+>/g, tag =>
+      tag.toUpperCase(),
+    ),
+    'only end tags in capitals': CASH_TABLE.replace(/<\/\w+>/g, tag =>
+      tag.toUpperCase(),
+    ).replace('</TABLE>', '</TABLE> 7.5'),
+    'only an attribute in capitals': CASH_TABLE.replace(
+      '</table>',
+      `<tr HIDDEN>${tags('td', ['GBP', 61.1, 61.5])}</tr></table>`,
+    ),
+    'bids and asks among tasks and masks': `<script>
+      var queue = [{ task: 'mask', basket: 3 }];
+      var rates = [${eachCash(({ code, cash }) => `{ code: '${code}', bid: ${cash[0]}, ask: ${cash[1]} },`)}];
+    </script>`,
+  }),
+)('reads a page with %s', (_name, page) => {
+  expect(prices(page)).toEqual(CASH);
+});

@@ -1,6 +1,7 @@
 // Reads JSON, XML and attributes: a field's name and those round it label it.
 import type { Side } from '@rates/contract';
 import type { Figure, PriceList } from '../figures';
+import { keepCompiled } from '../keepCompiled';
 import { labelOfName, type Label } from '../language/labels';
 import { BLANK, UNREADABLE, type Amount } from '../language/numbers';
 import { tokensOf } from '../language/tokens';
@@ -15,7 +16,9 @@ export interface DataReader {
 }
 
 const LONGEST_KEY = 60;
-const MENTIONS_A_SIDE = /buy|sell|bid|ask|purchas|شراء|بيع|\\u0634\\u0631/i;
+// Nearly every script has a "task", a "mask" or a "basket".
+const MENTIONS_A_SIDE =
+  /buy|sell|bid|ask(?<!\b[mt]ask)(?!et)|purchas|شراء|بيع|\\u0634\\u0631/i;
 
 export function mayHoldPrices(text: string): boolean {
   return MENTIONS_A_SIDE.test(text);
@@ -26,66 +29,76 @@ export function readData(
   name: string,
   reader: DataReader,
 ): PriceList[] {
-  const lists: PriceList[] = [];
-  let found = 0;
-  const keyLabels = new Map<string, Label>();
+  const walk = new DataWalk(reader);
+  walk.visit(name, data, () => walk.outermost, 0);
+  return walk.lists.filter(list => list.figures.length > 0);
+}
 
-  function startList(): Figure[] {
-    const figures: Figure[] = [];
-    lists.push({ figures, minor: true });
-    return figures;
-  }
+class DataWalk {
+  readonly lists: PriceList[] = [];
+  readonly outermost: Context = { figures: this.startList() };
+  private readonly keyLabels = new Map<string, Label>();
+  private found = 0;
 
-  function labelOfKey(key: string): Label {
-    const label =
-      keyLabels.get(key) ?? labelOfField(reader.fieldSides?.[key] ?? key);
-    keyLabels.set(key, label);
-    return label;
-  }
+  constructor(private readonly reader: DataReader) {}
 
-  function visit(
-    key: string,
-    value: unknown,
-    outer: () => Context,
-    depth: number,
-  ): void {
-    checkLimit('nesting', depth);
-    const label = labelOfKey(key);
+  visit(key: string, value: unknown, outer: () => Context, depth: number) {
+    checkLimit.nesting(depth);
+    const label = this.labelOfKey(key);
     if (label.role) {
       return;
     }
     // Most data holds no prices, so nothing is worked out until one is found.
-    const context = once(() => {
-      const named = under(outer(), label);
-      if (Array.isArray(value)) {
-        return named.subject ? named : { ...named, figures: startList() };
-      }
-      return isFields(value) ? described(named, value, labelOfKey) : named;
-    });
+    const context = once(() => this.contextOf(value, under(outer(), label)));
     if (Array.isArray(value)) {
-      rowsAsObjects(value).forEach(item => visit('', item, context, depth + 1));
+      for (const item of rowsAsObjects(value)) {
+        this.visit('', item, context, depth + 1);
+      }
     } else if (isFields(value)) {
-      Object.entries(value).forEach(([field, item]) =>
-        visit(field, unwrapped(item), context, depth + 1),
-      );
+      for (const [field, item] of Object.entries(value)) {
+        this.visit(field, unwrapped(item), context, depth + 1);
+      }
     } else if (typeof value === 'string' && /[<{]/.test(value)) {
-      (mayHoldPrices(value) ? reader.readText(value, key) : []).forEach(list =>
-        lists.push(list),
-      );
+      if (mayHoldPrices(value)) {
+        this.reader.readText(value, key).forEach(list => this.lists.push(list));
+      }
     } else if (isPriceField(key, label)) {
       const amount = amountOfField(value);
-      const { subject, side, kind, figures } = amount ? context() : outermost;
+      const { subject, side, kind, figures } = amount
+        ? context()
+        : this.outermost;
       if (amount && subject && side) {
         figures.push({ subject, side, kind, amount });
-        checkLimit('figures', ++found);
+        checkLimit.figures(++this.found);
       }
     }
   }
 
-  const outermost: Context = { figures: startList() };
-  visit(name, data, () => outermost, 0);
-  return lists.filter(list => list.figures.length > 0);
+  private contextOf(value: unknown, named: Context): Context {
+    if (Array.isArray(value)) {
+      return named.subject ? named : { ...named, figures: this.startList() };
+    }
+    return isFields(value)
+      ? described(named, value, key => this.labelOfKey(key))
+      : named;
+  }
+
+  private startList(): Figure[] {
+    const figures: Figure[] = [];
+    this.lists.push({ figures, minor: true });
+    return figures;
+  }
+
+  private labelOfKey(key: string): Label {
+    const label =
+      this.keyLabels.get(key) ??
+      labelOfField(this.reader.fieldSides?.[key] ?? key);
+    this.keyLabels.set(key, label);
+    return label;
+  }
 }
+
+keepCompiled(new DataWalk({ readText: () => [] }));
 
 function once<T>(make: () => T): () => T {
   let value: T | undefined;

@@ -23,7 +23,7 @@ export function literalsIn(script: string): Literal[] {
   const open: number[] = [];
   for (const { 0: part, index } of script.matchAll(PARTS)) {
     if (part === '[' || part === '{') {
-      checkLimit('nesting', open.push(index));
+      checkLimit.nesting(open.push(index));
     } else if (part === ']' || part === '}') {
       spans.push([open.pop() ?? index, index + 1]);
     } else if (!part.startsWith('/')) {

@@ -38,11 +38,11 @@ const VALUE = new RegExp(`(${ASIDES})|${NUMBER}`, 'gu');
 const LABEL_END = /[|•:]|(?<=(?:transfers?|cash|notes?) rates) (?=[a-z]{3} )/;
 const HAS_WORDS = /[\p{L}$€£]/u;
 
-const BARE_NUMBER = /^\s*\d+(?:\.\d+)?\s*$/;
+const BARE_VALUE = /^\s*(?:\d+(?:\.\d+)?|[\d.]+%)\s*$/;
 const HAS_FRACTION_OR_SIDE = /\p{Nd}[.,٫،]\p{Nd}|buy|bid|شراء/iu;
-const BARE_PERCENTAGE = /^\s*[\d.]+%\s*$/;
 const LONGEST_LABEL = 80;
 const ASIDE: Token = { type: 'aside', amount: UNREADABLE };
+const ASIDE_ALONE = [ASIDE];
 const PROSE: Token = {
   type: 'label',
   label: plainLabel(20),
@@ -67,16 +67,19 @@ const isIdleAsWritten = remembered(written => {
 
 /** Most of a page is bare numbers and idle words, which need none of the rest. */
 export function plainTokensOf(text: string): Token[] | undefined {
-  if (BARE_NUMBER.test(text)) {
-    return [{ type: 'number', amount: { value: Number(text) } }];
-  }
-  if (BARE_PERCENTAGE.test(text)) {
-    return [ASIDE];
+  if (BARE_VALUE.test(text)) {
+    return text.includes('%')
+      ? ASIDE_ALONE
+      : [{ type: 'number', amount: { value: Number(text) } }];
   }
   const words = text.length > LONGEST_LABEL ? undefined : text.split(' ');
   return words?.every(isIdleAsWritten)
     ? (PLAIN_TOKENS[words.length] ?? [PROSE])
     : undefined;
+}
+
+export function isNumber({ type }: Token): boolean {
+  return type === 'number';
 }
 
 export function tokensOf(text: string): Token[] {
@@ -145,7 +148,7 @@ function isGarbled(line: string, start: number, end: number): boolean {
 
 /** The 100 of "Yen (100)" or "Buy per 100" belongs to the label. */
 function withUnitsNamed(tokens: Token[]): Token[] {
-  const numbers = tokens.filter(token => token.type === 'number').length;
+  const numbers = tokens.filter(isNumber).length;
   return tokens.filter((token, at) => {
     if (token.type !== 'number' || !isUnitCount(token.amount)) {
       return true;

@@ -7,8 +7,8 @@ import {
   nameIn,
   type Kind,
 } from '../language/labels';
-import { labelAt, type Piece } from './layout';
 import { closest, holds, isTitle, type Element } from './markup';
+import { labelAt, type Piece } from './pieces';
 import type { Sheet } from './sheet';
 import type { Tab } from './tabs';
 

@@ -16,7 +16,7 @@ import {
 import { agreedSubject, type Subject } from '../language/subject';
 import type { Token } from '../language/tokens';
 import type { GridCell } from './grid';
-import type { Piece } from './layout';
+import type { Piece } from './pieces';
 
 export interface Cell extends GridCell {
   labels: Label[];

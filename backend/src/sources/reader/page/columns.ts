@@ -1,8 +1,8 @@
 import { nameIn } from '../language/labels';
 import { BLANK, isUnitCount, type Amount } from '../language/numbers';
 import type { Heading } from './headings';
-import { labelsIn, type Piece } from './layout';
 import { closest, holds, shownChildren, type Element } from './markup';
+import { labelsIn, type Piece } from './pieces';
 
 /** In pieces. */
 const LONGEST_ROW = 30;

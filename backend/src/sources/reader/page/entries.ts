@@ -7,8 +7,9 @@ import {
   surest,
   type Subject,
 } from '../language/subject';
-import { counterOf, labelAt, type Piece } from './layout';
+import type { Token } from '../language/tokens';
 import { closest, type Element } from './markup';
+import { counterOf, labelAt, placesOf, type Piece } from './pieces';
 
 /** One currency's row, card or stretch of a ticker. */
 export interface Entry {
@@ -31,18 +32,15 @@ const LONGEST_ENTRY = 60;
 
 /** For each piece, the entry that it is in. */
 export function entriesOf(pieces: Piece[]): (Entry | undefined)[] {
-  const pricesIn = counterOf(
-    pieces,
-    token => token.type === 'number' && !isUnitCount(token.amount),
-  );
+  const pricesIn = counterOf(pieces, mayBePrice);
 
   // A name's home is the smallest element that holds it and two prices.
   const homes = new Map<Element, Cluster[]>();
-  pieces.forEach(({ box }, at) => {
+  for (const at of placesOf(pieces, isName)) {
     const subject = nameIn(labelAt(pieces, at));
-    const home = subject && closest(box, e => pricesIn(e.start, e.end) >= 2);
-    if (!home) {
-      return;
+    const home = closest(pieces[at]?.box, e => pricesIn(e.start, e.end) >= 2);
+    if (!subject || !home) {
+      continue;
     }
     const clusters = homes.get(home) ?? [];
     homes.set(home, clusters);
@@ -53,7 +51,7 @@ export function entriesOf(pieces: Piece[]): (Entry | undefined)[] {
     } else {
       clusters.push({ names: [subject], start: at, end: at + 1 });
     }
-  });
+  }
 
   const owners = new Array<Entry | undefined>(pieces.length);
   for (const [home, clusters] of [...homes].sort(
@@ -140,6 +138,14 @@ export function entriesOf(pieces: Piece[]): (Entry | undefined)[] {
           }),
     }));
   }
+}
+
+function mayBePrice(token: Token): boolean {
+  return token.type === 'number' && !isUnitCount(token.amount);
+}
+
+function isName(token: Token): boolean {
+  return token.type === 'label' && !!nameIn(token.label);
 }
 
 /** A different currency starts afresh unless it follows straight on. */

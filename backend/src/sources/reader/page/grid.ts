@@ -36,7 +36,7 @@ export function gridsOf(
   return [...tables.values()].map(rows => {
     let reaching: (GridCell & { rowsLeft: number })[] = [];
     return [...rows.values()].flatMap(cells => {
-      checkLimit('cells', (placed += reaching.length + cells.length));
+      checkLimit.cells((placed += reaching.length + cells.length));
       if (reaching.length + cells.length > WIDEST_ROW) {
         reaching = [];
         return [];

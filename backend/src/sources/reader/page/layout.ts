@@ -1,6 +1,6 @@
 // Turns elements into the pieces that a visitor sees, in reading order.
 import { foldText } from '@rates/contract';
-import { labelOf, nameIn, type Label } from '../language/labels';
+import { labelOf, nameIn } from '../language/labels';
 import { CERTAINTY } from '../language/subject';
 import {
   BLANK_TOKEN,
@@ -8,24 +8,13 @@ import {
   plainTokensOf,
   type Token,
 } from '../language/tokens';
+import { keepCompiled } from '../keepCompiled';
 import { checkLimit } from '../limits';
 import { chosenKind, shownValue } from './controls';
 import { hasAttributes, textIn, type Element } from './markup';
 import { labelOfFlag, labelOfPicture } from './pictures';
+import type { Piece } from './pieces';
 import { TextRun } from './textRun';
-
-export interface Piece {
-  token: Token;
-  /** The cell, line or link that it is in. */
-  box: Element;
-  /** The start of the run of text that it is part of. */
-  text: string;
-  /** Hidden, or in the page's margins. */
-  isMinor: boolean;
-  isLink: boolean;
-  /** It labels a radio button that is on. */
-  isChecked: boolean;
-}
 
 const tags = (names: string) => new Set(names.split(' '));
 const UNSEEN = tags('script style title textarea svg del s strike');
@@ -45,144 +34,127 @@ const MINOR_CLASS =
 const STANDS_APART = /buy|sell|\b(?:tab|btn)\b/i;
 const HIDDEN_STYLE = /display\s*:\s*none/i;
 
-export function labelAt(pieces: Piece[], at: number): Label | undefined {
-  const token = pieces[at]?.token;
-  return token?.type === 'label' ? token.label : undefined;
-}
-
-export function labelsIn(
-  pieces: Piece[],
-  { start, end }: { start: number; end: number },
-): Label[] {
-  const labels: Label[] = [];
-  for (let at = start; at < end; at++) {
-    const label = labelAt(pieces, at);
-    if (label) {
-      labels.push(label);
-    }
-  }
-  return labels;
-}
-
-/** Counts the tokens that pass a test in any range of pieces, at once. */
-export function counterOf(
-  pieces: Piece[],
-  test: (token: Token) => boolean,
-): (start: number, end: number) => number {
-  const before = new Int32Array(pieces.length + 1);
-  pieces.forEach(({ token }, at) => {
-    before[at + 1] = (before[at] ?? 0) + Number(test(token));
-  });
-  return (start, end) => (before[end] ?? 0) - (before[start] ?? 0);
-}
-
 /** Also gives each element its range of pieces. */
 export function layOut(root: Element): Piece[] {
-  const pieces: Piece[] = [];
-  // Menus, headings and units come again and again.
-  const known = new Map<string, Token[]>();
-  const run = new TextRun();
-  let numbers = 0;
-  let isChecked = false;
+  const layout = new Layout();
+  layout.visitBox(root, false);
+  return layout.pieces;
+}
 
-  function add(token: Token, box: Element, isMinor: boolean, text = ''): void {
-    const piece = { token, box, text, isMinor, isLink: false, isChecked };
-    checkLimit('pieces', pieces.push(piece));
-    isChecked &&= token.type === 'blank';
-    numbers += token.type === 'number' ? 1 : 0;
+class Layout {
+  readonly pieces: Piece[] = [];
+  // Menus, headings and units come again and again.
+  private readonly known = new Map<string, Token[]>();
+  private readonly run = new TextRun();
+  private numbers = 0;
+  private isChecked = false;
+
+  private add(token: Token, box: Element, isMinor: boolean, text = ''): void {
+    const piece = {
+      token,
+      box,
+      text,
+      isMinor,
+      isLink: false,
+      isChecked: this.isChecked,
+    };
+    checkLimit.pieces(this.pieces.push(piece));
+    this.isChecked &&= token.type === 'blank';
+    this.numbers += token.type === 'number' ? 1 : 0;
   }
 
-  function endRun(box: Element, isMinor: boolean): void {
-    const text = run.take();
+  private endRun(box: Element, isMinor: boolean): void {
+    const text = this.run.take();
     if (text === '') {
       return;
     }
-    let tokens = plainTokensOf(text) ?? known.get(text);
+    let tokens = plainTokensOf(text) ?? this.known.get(text);
     if (!tokens) {
       const flag = labelOfFlag(text);
       tokens = flag ? [{ type: 'label', label: flag }] : mixedTokensOf(text);
-      known.set(text, tokens);
+      this.known.set(text, tokens);
     }
     for (const token of tokens) {
-      add(token, box, isMinor, text.slice(0, 300));
+      this.add(token, box, isMinor, text.slice(0, 300));
     }
   }
 
-  function visitChildren(parent: Element, box: Element, isMinor: boolean) {
+  private visitChildren(parent: Element, box: Element, isMinor: boolean) {
     const isRow = isRowOfCells(parent);
     let isStack: boolean | undefined;
     for (const child of parent.children) {
       if (typeof child === 'string') {
-        run.append(child);
+        this.run.append(child);
       } else if (child.tag === 'br') {
-        run.append(' ');
+        this.run.append(' ');
         if ((isStack ??= isStackOfNames(parent))) {
-          endRun(box, isMinor);
+          this.endRun(box, isMinor);
         }
       } else if (child.tag === 'input' || child.tag === 'select') {
-        visitControl(child, box, isMinor);
+        this.visitControl(child, box, isMinor);
       } else if (child.tag === 'sup' && /^\d$/.test(textIn(child))) {
-        run.appendRaised(textIn(child));
+        this.run.appendRaised(textIn(child));
       } else if (!UNSEEN.has(child.tag)) {
         const label = hasAttributes(child) && labelOfPicture(child);
         if (label) {
-          add({ type: 'label', label }, box, isMinor);
+          this.add({ type: 'label', label }, box, isMinor);
         }
         if (isBox(child) || (isRow && child.tag !== 'img')) {
-          endRun(box, isMinor);
-          visitBox(child, isMinor);
+          this.endRun(box, isMinor);
+          this.visitBox(child, isMinor);
         } else {
-          visitChildren(child, box, isMinor);
+          this.visitChildren(child, box, isMinor);
         }
       }
     }
   }
 
-  function visitControl(control: Element, box: Element, isMinor: boolean) {
+  private visitControl(control: Element, box: Element, isMinor: boolean) {
     const kind = control.tag === 'select' ? chosenKind(control) : '';
     if (kind) {
-      endRun(box, isMinor);
-      run.append(kind);
-      endRun(box, isMinor);
+      this.endRun(box, isMinor);
+      this.run.append(kind);
+      this.endRun(box, isMinor);
     } else if (control.attributes.type?.toLowerCase() === 'radio') {
-      endRun(box, isMinor);
-      isChecked = 'checked' in control.attributes;
+      this.endRun(box, isMinor);
+      this.isChecked = 'checked' in control.attributes;
     } else {
-      run.append(` ${shownValue(control)} `);
+      this.run.append(` ${shownValue(control)} `);
     }
   }
 
-  function visitBox(box: Element, isInMinor: boolean): void {
+  visitBox(box: Element, isInMinor: boolean): void {
     const hidden = hasAttributes(box) && isHidden(box);
     const isMinor =
       isInMinor ||
       hidden ||
       MARGINS.has(box.tag) ||
       (!!box.attributes.class && MINOR_CLASS.test(box.attributes.class));
-    const numbersBefore = numbers;
-    box.start = pieces.length;
-    visitChildren(box, box, isMinor);
-    endRun(box, isMinor);
+    const numbersBefore = this.numbers;
+    box.start = this.pieces.length;
+    this.visitChildren(box, box, isMinor);
+    this.endRun(box, isMinor);
     const isLoneRow =
-      box.tag === 'tr' && pieces.length - box.start <= LONGEST_ROW;
-    if (hidden && (numbers - numbersBefore < 2 || isLoneRow)) {
+      box.tag === 'tr' && this.pieces.length - box.start <= LONGEST_ROW;
+    if (hidden && (this.numbers - numbersBefore < 2 || isLoneRow)) {
       // A closed tab holds prices of its own. A hidden cell is only in the way,
       // and a hidden row may be a price that the bank has withdrawn.
-      pieces.length = box.start;
-      numbers = numbersBefore;
+      this.pieces.length = box.start;
+      this.numbers = numbersBefore;
       box.children = [];
-    } else if (pieces.length === box.start && box.tag !== 'hr') {
-      add(BLANK_TOKEN, box, isMinor);
+    } else if (this.pieces.length === box.start && box.tag !== 'hr') {
+      this.add(BLANK_TOKEN, box, isMinor);
     }
-    box.end = pieces.length;
+    box.end = this.pieces.length;
     if (isLink(box) && box.end - box.start <= LONGEST_LINK) {
-      pieces.slice(box.start).forEach(piece => (piece.isLink = true));
+      for (const piece of this.pieces.slice(box.start)) {
+        piece.isLink = true;
+      }
     }
   }
-
-  visitBox(root, false);
-  return pieces;
 }
+
+keepCompiled(new Layout());
 
 function isBox(element: Element): boolean {
   const { tag, attributes } = element;

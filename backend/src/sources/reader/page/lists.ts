@@ -7,8 +7,8 @@ import {
   kindInNames,
   type Caption,
 } from './captions';
-import type { Piece } from './layout';
 import { childElements, closest, holds, type Element } from './markup';
+import type { Piece } from './pieces';
 import type { PlacedFigure, Sheet } from './sheet';
 import { opensPane, openTab, tabLinkedTo } from './tabs';
 

@@ -1,6 +1,4 @@
-import { Parser } from 'htmlparser2';
-import { checkLimit } from '../limits';
-
+// A page's elements, and the questions that are asked of them.
 export interface Element {
   tag: string;
   attributes: Record<string, string>;
@@ -17,84 +15,7 @@ export interface Element {
 const NO_ATTRIBUTES: Element['attributes'] = Object.create(null);
 const NO_CHILDREN: Element['children'] = [];
 
-/** Can ignore an end tag, given the place of its name. */
-class SelectiveParser extends Parser {
-  ignores?: (start: number, end: number) => boolean;
-
-  override onclosetag(start: number, end: number): void {
-    if (!this.ignores?.(start, end)) {
-      super.onclosetag(start, end);
-    }
-  }
-}
-
-/** Every element in document order, led by a root of our own. */
-export function parseMarkup(
-  text: string,
-  xmlMode: boolean,
-): [Element, ...Element[]] {
-  let open = elementOf('', undefined);
-  const elements: [Element, ...Element[]] = [open];
-  // A download that was cut short may end in the middle of a price.
-  const whole = text.slice(0, text.lastIndexOf('>') + 1) || text;
-  const parser = new SelectiveParser(
-    {
-      onopentagname(tag) {
-        const element = elementOf(tag, open);
-        checkLimit('nesting', element.depth);
-        checkLimit('elements', elements.push(element));
-        adopt(open, element);
-        open = element;
-      },
-      onattribute(name, value) {
-        if (open.attributes === NO_ATTRIBUTES) {
-          open.attributes = Object.create(null);
-        }
-        open.attributes[name] ??= value;
-      },
-      onclosetag() {
-        open = open.parent ?? open;
-      },
-      ontext(part) {
-        const { children } = open;
-        const last = children.at(-1);
-        if (typeof last === 'string') {
-          children[children.length - 1] = last + part;
-        } else {
-          adopt(open, part);
-        }
-      },
-    },
-    { xmlMode },
-  );
-  parser.ignores = (start, end) =>
-    !xmlMode && isStray(whole.slice(start, end), open);
-  parser.end(whole);
-  return elements;
-}
-
-/** Browsers let no end tag inside a table close what is outside it. */
-function isStray(written: string, open: Element): boolean {
-  if (written === open.tag) {
-    return false;
-  }
-  const tag = written.toLowerCase();
-  return (
-    closest(open, each => each.tag === tag || each.tag === 'table')?.tag !==
-      tag && tag !== 'br'
-  );
-}
-
-/** Most elements have one child, and a first `push` makes room for seventeen. */
-function adopt(parent: Element, child: Element | string): void {
-  if (parent.children.length === 0) {
-    parent.children = [child];
-  } else {
-    parent.children.push(child);
-  }
-}
-
-function elementOf(tag: string, parent: Element | undefined): Element {
+export function elementOf(tag: string, parent: Element | undefined): Element {
   const depth = parent ? parent.depth + 1 : 0;
   return {
     tag,
@@ -105,6 +26,23 @@ function elementOf(tag: string, parent: Element | undefined): Element {
     start: 0,
     end: 0,
   };
+}
+
+/** Most elements have one child, and a first `push` makes room for seventeen. */
+export function adopt(parent: Element, child: Element | string): void {
+  if (parent.children.length === 0) {
+    parent.children = [child];
+  } else {
+    parent.children.push(child);
+  }
+}
+
+/** The first of an attribute that is written twice counts. */
+export function addAttribute(element: Element, name: string, value: string) {
+  if (!hasAttributes(element)) {
+    element.attributes = Object.create(null);
+  }
+  element.attributes[name] ??= value;
 }
 
 /** Most elements have none, and each look-up of one is slow. */

@@ -1,8 +1,8 @@
 // Finds the "Transfers" that is a menu's item, though it is no link and may
 // share a row with prices.
-import { isStrange, nameIn, plainLabel, type Label } from '../language/labels';
-import { labelsIn } from './layout';
+import { isStrange, nameIn, plainLabel } from '../language/labels';
 import { closest, isTitle, shownChildren, type Element } from './markup';
+import { labelsIn, type Piece } from './pieces';
 import type { Sheet } from './sheet';
 
 /** In pieces. Anything longer is neither a menu nor one currency's row. */
@@ -15,13 +15,9 @@ export function disarmMenus({ pieces, numbersIn }: Sheet): void {
   const hasPrices = ({ start, end }: Element) => numbersIn(start, end) > 1;
   const places = new Map<Element, number>();
 
-  const items = pieces.filter(
-    ({ token, box }) =>
-      token.type === 'label' &&
-      isBareKind(token.label) &&
-      !isTitle(box) &&
-      (isInList(box) || isInColumn(box)),
-  );
+  const items = pieces
+    .filter(isBareKind)
+    .filter(({ box }) => !isTitle(box) && (isInList(box) || isInColumn(box)));
   for (const piece of items) {
     piece.token = {
       type: 'label',
@@ -91,8 +87,10 @@ export function disarmMenus({ pieces, numbersIn }: Sheet): void {
   }
 }
 
-function isBareKind(label: Label): boolean {
+function isBareKind({ token }: Piece): boolean {
+  const label = token.type === 'label' && token.label;
   return (
+    label &&
     label.kinds.length > 0 &&
     label.sides.length === 0 &&
     !label.isAboutRates &&

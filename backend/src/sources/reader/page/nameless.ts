@@ -2,8 +2,9 @@
 import { CURRENCY_CODES, foldText } from '@rates/contract';
 import { isStrange, labelOf, nameIn, plainLabel } from '../language/labels';
 import { CERTAINTY, type Subject } from '../language/subject';
-import { counterOf, labelsIn } from './layout';
-import { closest, type Element } from './markup';
+import type { Token } from '../language/tokens';
+import { closest, hasAttributes, type Element } from './markup';
+import { counterOf, labelsIn } from './pieces';
 import type { Sheet } from './sheet';
 
 const NAMING_ATTRIBUTES = [
@@ -24,14 +25,9 @@ export function nameByMarkup(
   { pieces, numbersIn, panes }: Sheet,
   elements: Element[],
 ) {
-  const wordsIn = counterOf(
-    pieces,
-    token =>
-      token.type === 'label' &&
-      (!!nameIn(token.label) || isStrange(token.label)),
-  );
+  const wordsIn = counterOf(pieces, mayBeName);
   const cards = new Map<Element, Subject[]>();
-  for (const element of elements) {
+  for (const element of elements.filter(hasAttributes)) {
     const card = closest(
       element,
       ({ start, end }) => numbersIn(start, end) > 1 || wordsIn(start, end) > 0,
@@ -61,6 +57,12 @@ export function nameByMarkup(
       first.token = { type: 'label', label: { ...label, subject } };
     }
   }
+}
+
+function mayBeName(token: Token): boolean {
+  return (
+    token.type === 'label' && (!!nameIn(token.label) || isStrange(token.label))
+  );
 }
 
 function codesIn({ attributes }: Element): Subject[] {

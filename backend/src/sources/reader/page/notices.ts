@@ -3,8 +3,8 @@
 import { foldText } from '@rates/contract';
 import type { PriceList } from '../figures';
 import { labelOf } from '../language/labels';
-import type { Piece } from './layout';
 import { titleOf, type Element } from './markup';
+import type { Piece } from './pieces';
 
 const MENTIONS_TRANSFERS = /transfer|remittance|non.?cash|تحويل|حوال/i;
 const TITLE_PARTS = /[|:–—]| - /;
@@ -26,6 +26,15 @@ function isNotice(text: string): boolean {
       clause =>
         NOTICES.some(notice => notice.test(clause)) && !CASH.test(clause),
     );
+}
+
+function isNoticeOfTransfers({ token, text, isLink }: Piece): boolean {
+  return (
+    token.type === 'label' &&
+    !isLink &&
+    MENTIONS_TRANSFERS.test(text) &&
+    isNotice(text)
+  );
 }
 
 function isTitleOfTransfers(title: string): boolean {
@@ -52,14 +61,7 @@ export function withNoticedKind(
   );
   const isForTransfers =
     isUnlabelled &&
-    (isTitleOfTransfers(titleOf(elements)) ||
-      pieces.some(
-        ({ token, text, isLink }) =>
-          token.type === 'label' &&
-          !isLink &&
-          MENTIONS_TRANSFERS.test(text) &&
-          isNotice(text),
-      ));
+    (isTitleOfTransfers(titleOf(elements)) || pieces.some(isNoticeOfTransfers));
   return isForTransfers
     ? lists.map(list => ({
         ...list,

@@ -1,10 +1,11 @@
 // Cuts a page into runs of values, each with the headings that came before it.
-import { nameIn, onlySide } from '../language/labels';
+import { keepCompiled } from '../keepCompiled';
+import { nameIn, onlySide, type Label } from '../language/labels';
 import type { Value } from './columns';
 import { entriesOf, type Entry } from './entries';
 import { headingsOf, isOtherHeader, type Heading } from './headings';
-import { labelAt, labelsIn, type Piece } from './layout';
 import { closest, holds, isTitle } from './markup';
+import { labelAt, labelsIn, type Piece } from './pieces';
 
 interface Run {
   entry: Entry | undefined;
@@ -19,70 +20,89 @@ const LONGEST_GAP = 6;
 
 export function runsOf(pieces: Piece[]): Run[] {
   const entries = entriesOf(pieces);
-  const runs: Run[] = [];
-  let headings: Heading[] = [];
-  let values: Value[] = [];
-  let entry: Entry | undefined;
-  let hasNumber = false;
-  let isRemote = false;
-  let gap = 0;
-  let sinceHeading = 0;
-
-  function endRun(): void {
-    // Blanks alone are values in an entry, but not in the midst of a header.
-    if (hasNumber || (entry && values.length > 0 && headings.length < 2)) {
-      runs.push({ entry, headings, values, isAfterGap: gap > LONGEST_GAP });
-      headings = [];
-      gap = 0;
-    }
-    values = [];
-    hasNumber = isRemote = false;
-  }
-
+  const cutter = new RunCutter(pieces);
   for (const at of readingOrder(pieces, entries)) {
-    const { token, box, isLink } = pieces[at] as Piece;
-    if (entries[at] !== entry) {
-      endRun();
+    cutter.add(at, entries[at]);
+  }
+  cutter.endRun();
+  return cutter.runs;
+}
+
+class RunCutter {
+  readonly runs: Run[] = [];
+  private headings: Heading[] = [];
+  private values: Value[] = [];
+  private entry: Entry | undefined;
+  private hasNumber = false;
+  private isRemote = false;
+  private gap = 0;
+  private sinceHeading = 0;
+
+  constructor(private readonly pieces: Piece[]) {}
+
+  add(at: number, entry: Entry | undefined): void {
+    const piece = this.pieces[at] as Piece;
+    const { token, box } = piece;
+    if (entry !== this.entry) {
+      this.endRun();
       // A card's last labels, such as a button's, end with it.
-      headings = entry?.isBoxed ? [] : headings;
-      entry = entries[at];
+      this.headings = this.entry?.isBoxed ? [] : this.headings;
+      this.entry = entry;
     }
-    if (token.type !== 'label') {
-      values.push({
-        type: token.type,
-        amount: token.amount,
-        box,
-        at,
-        isRemote,
-      });
-      hasNumber ||= token.type === 'number';
-      continue;
+    if (token.type === 'label') {
+      return this.addLabel(token.label, piece, at);
     }
+    const { type, amount } = token;
+    // Outside an entry, nothing is read but where the values start.
+    if (entry || this.values.length === 0) {
+      this.values.push({ type, amount, box, at, isRemote: this.isRemote });
+    }
+    this.hasNumber ||= type === 'number';
+  }
+
+  endRun(): void {
+    const { entry, headings, values } = this;
+    // Blanks alone are values in an entry, but not in the midst of a header.
+    if (this.hasNumber || (entry && values.length > 0 && headings.length < 2)) {
+      const isAfterGap = this.gap > LONGEST_GAP;
+      this.runs.push({ entry, headings, values, isAfterGap });
+      this.headings = [];
+      this.gap = 0;
+    }
+    this.values = [];
+    this.hasNumber = this.isRemote = false;
+  }
+
+  private addLabel(label: Label, { box, isLink }: Piece, at: number): void {
+    const all = headingsOf(label, at);
     // A link may sort a column, but "Buy a car" and "Transfers" lead elsewhere.
-    const own = headingsOf(token.label, at).filter(
-      ({ side }) => !isLink || (side && token.label.unknown === 0),
-    );
+    const own = isLink
+      ? all.filter(({ side }) => side && label.unknown === 0)
+      : all;
     if (own.length > 0) {
-      endRun();
-      addHeadings(pieces, headings, own);
-      sinceHeading = 0;
-    } else if (!entry) {
+      this.endRun();
+      addHeadings(this.pieces, this.headings, own);
+      this.sinceHeading = 0;
+    } else if (!this.entry) {
       const opensSection =
-        headings.length === 0 &&
-        ((isTitle(box) && token.label.unknown > 0) ||
-          isOtherHeader(labelsIn(pieces, { start: at, end: at + 3 })));
-      gap += opensSection ? LONGEST_GAP + 1 : 1;
-      headings = ++sinceHeading > LONGEST_GAP ? [] : headings;
-    } else if (hasNumber) {
-      isRemote ||= token.label.unknown > 0;
-    } else if (nameIn(token.label)) {
+        this.headings.length === 0 &&
+        (label.unknown > 0
+          ? isTitle(box)
+          : isOtherHeader(labelsIn(this.pieces, { start: at, end: at + 3 })));
+      this.gap += opensSection ? LONGEST_GAP + 1 : 1;
+      if (++this.sinceHeading > LONGEST_GAP) {
+        this.headings = [];
+      }
+    } else if (this.hasNumber) {
+      this.isRemote ||= label.unknown > 0;
+    } else if (nameIn(label)) {
       // An empty box before the name is a flag, not a price.
-      values = [];
+      this.values = [];
     }
   }
-  endRun();
-  return runs;
 }
+
+keepCompiled(new RunCutter([]));
 
 /** "Cash" over "Buy", or "Buy" over "شراء", in one box is one heading. */
 function addHeadings(pieces: Piece[], headings: Heading[], own: Heading[]) {

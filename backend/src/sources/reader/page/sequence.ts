@@ -99,8 +99,7 @@ export function readSequence(sheet: Sheet): void {
       const { subject = entry.subjects[0], side, amount, at } = found;
       const kind = found.kind ?? sheet.columnKinds.get(at) ?? progress.kind;
       if (subject && side) {
-        checkLimit(
-          'figures',
+        checkLimit.figures(
           sheet.figures.push({ subject, side, kind, amount, at }),
         );
       }

@@ -1,7 +1,7 @@
 import type { Figure } from '../figures';
 import type { Kind, Label } from '../language/labels';
-import type { Piece } from './layout';
 import type { Element } from './markup';
+import type { Piece } from './pieces';
 
 export interface PlacedFigure extends Figure {
   /** The piece that holds its number. */

@@ -2,6 +2,7 @@
 // does not line up with its headings is left to be read in sequence.
 import { SIDES } from '@rates/contract';
 import { agreedSubject } from '../language/subject';
+import type { Token } from '../language/tokens';
 import { checkLimit } from '../limits';
 import {
   amountIn,
@@ -14,8 +15,8 @@ import {
 } from './cells';
 import { gridsOf, type GridCell } from './grid';
 import { isOtherHeader, isPaired } from './headings';
-import { counterOf } from './layout';
 import type { Element } from './markup';
+import { counterOf } from './pieces';
 import type { PlacedFigure, Sheet } from './sheet';
 
 /** A cell with more pieces than this lays out the page. */
@@ -23,10 +24,7 @@ const FULLEST_CELL = 24;
 const TALLEST_HEADER = 4;
 
 export function readTables(sheet: Sheet, elements: Element[]): void {
-  const sidesIn = counterOf(
-    sheet.pieces,
-    token => token.type === 'label' && token.label.sides.length > 0,
-  );
+  const sidesIn = counterOf(sheet.pieces, namesSide);
   const hasSides = ({ start, end }: Element) => sidesIn(start, end) > 0;
   for (const grid of gridsOf(elements, hasSides)) {
     let header: Cell[][] = [];
@@ -52,6 +50,10 @@ export function readTables(sheet: Sheet, elements: Element[]): void {
       }
     }
   }
+}
+
+function namesSide(token: Token): boolean {
+  return token.type === 'label' && token.label.sides.length > 0;
 }
 
 function isLayout({ element }: GridCell): boolean {
@@ -91,7 +93,7 @@ function readRow(sheet: Sheet, row: Cell[], header: Cell[]): void {
     (addsUp(figures) || addsUpWithoutOthers(figures))
   ) {
     const fresh = figures.filter(({ at }) => !sheet.settled.has(at));
-    checkLimit('figures', sheet.figures.push(...fresh));
+    checkLimit.figures(sheet.figures.push(...fresh));
     row.forEach(cell => addPieces(sheet.settled, cell));
     [...header, ...row].forEach(cell => addPieces(sheet.headings, cell));
     return;

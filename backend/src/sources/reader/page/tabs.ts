@@ -1,7 +1,7 @@
 // Ties tabs and accordions to the panes that they open.
 import { nameIn, type Kind, type Label } from '../language/labels';
-import { labelsIn, type Piece } from './layout';
 import { closest, hasAttributes, type Element } from './markup';
+import { labelsIn, type Piece } from './pieces';
 
 export interface Tab {
   /** "Exchange rates", beside "Interest rates", has none. */

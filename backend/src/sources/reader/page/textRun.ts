@@ -1,6 +1,7 @@
 import { westernDigits } from '@rates/contract';
 
 const MAY_CONTINUE = /^[a-z\p{Nd}.,٫٬]/u;
+const NO_WIDTH = '\u200B';
 /** A letter that touches a number makes it unreadable. */
 const GARBLE = 'x';
 
@@ -12,7 +13,9 @@ export class TextRun {
 
   append(written: string): void {
     // Editors leave spaces of no width, even inside numbers.
-    const more = written.replace(/\u200B/g, '');
+    const more = written.includes(NO_WIDTH)
+      ? written.replaceAll(NO_WIDTH, '')
+      : written;
     if (this.text === '') {
       this.text = this.ending = more;
     } else if (more !== '') {
