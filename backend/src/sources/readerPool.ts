@@ -1,7 +1,7 @@
 // Parses pages off the main thread, where a stuck one can be stopped.
 import { setTimeout as pause } from 'node:timers/promises';
 import { setFlagsFromString } from 'node:v8';
-import { SECOND } from '@rates/contract';
+import { MINUTE, SECOND } from '@rates/contract';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { builtFile } from '../core/builtFile';
@@ -17,8 +17,8 @@ import type { PageReading } from './types';
 // A thread costs some 50 MB, so the second runs only beside a stuck page.
 const THREADS = 2;
 const STUCK_AFTER_MS = 2 * SECOND;
-// Longer than the gap between staggered polls, so that one thread stays warm.
-const IDLE_MS = 15 * SECOND;
+// Outlasts the wait for the next round, which a new thread reads at twice the CPU.
+const IDLE_MS = 2 * MINUTE;
 // A smaller young generation saves a little memory, and costs much more CPU.
 const HEAP = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 24 };
 // New threads start with all of it, so that a page dies young and is not copied.

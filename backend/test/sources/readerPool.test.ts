@@ -1,11 +1,14 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { POLL_EVERY } from '../../src/jobs/pollDelay';
 import { isDeadEnd } from '../../src/sources/failures';
 import { LIMITS } from '../../src/sources/limits';
 import { ReaderPool } from '../../src/sources/readerPool';
 import { silentLog, tempFile } from './support/fakeSites';
 
 // No known page hangs the real reader, so this one misbehaves on request.
-const UNRULY_READER = `export default ({ sourceId }) => {
+const UNRULY_READER = `let reads = 0;
+export default ({ sourceId }) => {
+  if (sourceId === 'counted') return { reading: ++reads };
   const hoard = [];
   while (sourceId === 'stuck');
   while (sourceId === 'greedy') hoard.push(new Array(100_000).fill(0));
@@ -38,6 +41,20 @@ it('stops stuck pages, and does not charge the wait to the next', async () => {
   });
   expect(isDeadEnd(first)).toBe(false);
   expect(next).toBe('a');
+});
+
+it('keeps its thread from one round to the next, but not for ever', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const { read } = startPool(50_000);
+  const readAfter = async ms => {
+    await vi.advanceTimersByTimeAsync(ms);
+    return read('counted');
+  };
+
+  expect(await readAfter(0)).toBe(1);
+  expect(await readAfter(POLL_EVERY)).toBe(2);
+  expect(await readAfter(10 * POLL_EVERY)).toBe(1);
 });
 
 it.each([
