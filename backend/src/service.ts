@@ -14,6 +14,8 @@ import { repeat } from './jobs/repeat';
 import { AlertService } from './services/alerts/alertService';
 import { Board } from './services/rates/board';
 import { Ledger } from './services/rates/ledger';
+import { LIMITS } from './sources/limits';
+import { ReaderPool } from './sources/readerPool';
 import { createSourceClient } from './sources/sourceClient';
 import type { SourceClient } from './sources/types';
 
@@ -67,9 +69,17 @@ export async function startService(
     closers.push(() => alerts.stop());
 
     const ledger = new Ledger(database, board, clock, log);
+    // Polls and logos share it, since each thread costs some 50 MB.
+    const readers = options.sources ? undefined : new ReaderPool(LIMITS, log);
     const sources =
       options.sources ??
-      createSourceClient({ settings, clock, log, memory: pageMemory(db) });
+      createSourceClient({
+        settings,
+        clock,
+        log,
+        readers,
+        memory: pageMemory(db),
+      });
     const collector = new Collector({ sources, ledger, board, clock, log });
     const probeWrites = createWriteProbe(db);
     const backend: Backend = {
@@ -97,9 +107,7 @@ export async function startService(
       backlog: 8192,
     });
     if (scheduled) {
-      closers.push(
-        runJobsWhileLeading(backend, { logos: !options.sources }).stop,
-      );
+      closers.push(runJobsWhileLeading(backend, readers).stop);
     }
     return { url, backend, collectNow: () => collector.collectNow(), stop };
   } catch (error) {

@@ -5,22 +5,19 @@ import { writeMeta } from '../db/metaQueries';
 import { removeRejectionsBefore } from '../db/rejectionQueries';
 import { tidyHistory } from '../services/history/upkeep';
 import { startLogoJob } from '../services/logos/logoJob';
+import type { ReaderPool } from '../sources/readerPool';
 import { repeat, type Job } from './repeat';
 
 export const SIGN_OF_LIFE_EVERY = 15 * SECOND;
 const REJECTIONS_KEPT_FOR = 30 * DAY;
 
-interface JobOptions {
-  logos: boolean;
-}
-
-function startJobs(backend: Backend, { logos }: JobOptions): Job[] {
+function startJobs(backend: Backend, readers?: ReaderPool): Job[] {
   const { settings, collector, alerts, clock, log } = backend;
   const { db } = backend.database;
   collector.start();
   return [
     { stop: async () => collector.stop() },
-    ...(logos ? [startLogoJob({ settings, clock, log, db })] : []),
+    ...(readers ? [startLogoJob({ settings, clock, log, db, readers })] : []),
     repeat('sign of life', SIGN_OF_LIFE_EVERY, log, () =>
       writeMeta(db, 'collector_seen_at', String(Date.now())),
     ),
@@ -34,10 +31,10 @@ function startJobs(backend: Backend, { logos }: JobOptions): Job[] {
   ];
 }
 
-/** Runs the jobs whenever this process is the leader. */
+/** Runs the jobs whenever this process is the leader. Logos need `readers`. */
 export function runJobsWhileLeading(
   backend: Backend,
-  options: JobOptions,
+  readers?: ReaderPool,
 ): Job {
   let jobs: Job[] = [];
   let stopped: Promise<unknown> = Promise.resolve();
@@ -50,7 +47,7 @@ export function runJobsWhileLeading(
     if (!isClosed) {
       backend.log.info(leading ? 'collecting' : 'no longer collecting');
       stopJobs();
-      jobs = leading ? startJobs(backend, options) : [];
+      jobs = leading ? startJobs(backend, readers) : [];
     }
   });
   return {

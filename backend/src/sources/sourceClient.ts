@@ -20,6 +20,8 @@ export interface SourceClientOptions extends Pick<PageTools, 'onPage'> {
   log: Log;
   memory: PageMemory;
   limits?: Limits;
+  /** Closed with the client. */
+  readers?: ReaderPool | undefined;
 }
 
 /** Throws if the operator's settings file is bad. */
@@ -29,11 +31,11 @@ export function createSourceClient({
   log,
   memory,
   limits = LIMITS,
+  readers = new ReaderPool(limits, log),
   onPage,
 }: SourceClientOptions): SourceClient {
   const sources = enabledSources(settings);
   const downloader = new Downloader(settings, clock, limits);
-  const readers = new ReaderPool(limits, log);
   const renderer = new Renderer(settings, downloader, limits);
   const tools = { clock, downloader, readers, renderer, onPage };
 

@@ -9,7 +9,7 @@ import { repeat, type Job } from '../../jobs/repeat';
 import { Downloader } from '../../sources/downloader';
 import { attempt } from '../../sources/failures';
 import { LIMITS } from '../../sources/limits';
-import { ReaderPool } from '../../sources/readerPool';
+import type { ReaderPool } from '../../sources/readerPool';
 import { Visit } from '../../sources/search/visit';
 import { SourceError } from '../../sources/sourceError';
 import { enabledSources, type Source } from '../../sources/sourcesFile';
@@ -23,6 +23,7 @@ interface Parts {
   clock: Clock;
   log: Log;
   db: Db;
+  readers: ReaderPool;
 }
 
 export class LogoKeeper {
@@ -37,7 +38,7 @@ export class LogoKeeper {
 
   /** Fetches the logos that are due. A failure keeps the old logo. */
   async refresh(signal: AbortSignal): Promise<void> {
-    const { settings, clock, log, db } = this.parts;
+    const { settings, clock, db, readers } = this.parts;
     const fresh = await banksWithLogoSince(db, clock.now() - REFRESH_AFTER);
     const due = this.banks.filter(
       ({ id }) =>
@@ -45,8 +46,7 @@ export class LogoKeeper {
         (this.leftAloneUntil.get(id) ?? 0) <= clock.now(),
     );
     const downloader = new Downloader(settings, clock, LIMITS);
-    const readers = new ReaderPool(LIMITS, log);
-    const close = () => Promise.all([downloader.close(), readers.close()]);
+    const close = () => downloader.close();
     signal.addEventListener('abort', close);
     try {
       for (const { id, site } of due) {

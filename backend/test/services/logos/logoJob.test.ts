@@ -1,6 +1,8 @@
 import { DAY } from '@rates/contract';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, onTestFinished, onTestFinished, vi } from 'vitest';
 import { LogoKeeper, startLogoJob } from '../../../src/services/logos/logoJob';
+import { LIMITS } from '../../../src/sources/limits';
+import { ReaderPool } from '../../../src/sources/readerPool';
 import {
   html,
   PNG,
@@ -21,7 +23,10 @@ const file = (bytes, type = 'image/png') =>
 async function start(routes) {
   const sites = await startSites(routes);
   const backend = await startTestBackend();
+  const readers = new ReaderPool(LIMITS, silentLog);
+  onTestFinished(() => readers.close());
   const parts = {
+    readers,
     settings: settingsFor(sites),
     clock: backend.clock,
     log: silentLog,
