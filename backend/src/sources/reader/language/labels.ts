@@ -37,6 +37,11 @@ export function plainLabel(unknown: number, subject?: Subject): Label {
   };
 }
 
+/** Not a spread, whose copy V8 gives another shape and compiles anew for. */
+export function amended(label: Label, changes: Partial<Label>): Label {
+  return Object.assign(plainLabel(0), label, changes);
+}
+
 const MOST_WORDS = 14;
 /** With more unknown words than this it is a sentence, and labels nothing. */
 const MOST_UNKNOWN = 3;
@@ -129,7 +134,10 @@ export function labelOf(folded: string): Label {
   const isAboutRates = senses.includes('rate');
   if (unknown > MOST_UNKNOWN) {
     // It may still be a long title.
-    return { ...plainLabel(unknown), kinds: kindsAmong(senses), isAboutRates };
+    return amended(plainLabel(unknown), {
+      kinds: kindsAmong(senses),
+      isAboutRates,
+    });
   }
 
   const sides = [
@@ -139,7 +147,11 @@ export function labelOf(folded: string): Label {
   const [, base] =
     /(?:^| )(?:against|vs|versus|in|مقابل|امام) (.+)/.exec(folded) ?? [];
   if (!gold && base && isForeignBase(base)) {
-    return { ...plainLabel(unknown), sides, kinds: ['other'], isAboutRates };
+    return amended(plainLabel(unknown), {
+      sides,
+      kinds: ['other'],
+      isAboutRates,
+    });
   }
   const isMeasure =
     senses.includes('measure') ||
@@ -200,7 +212,7 @@ export function nameIn(label: Label | undefined): Subject | undefined {
 
 /** A known heading may be wordy about cash or transfers, but not about loans. */
 export function asHeading(label: Label): Label {
-  return label.kinds.includes('other') ? label : { ...label, unknown: 0 };
+  return label.kinds.includes('other') ? label : amended(label, { unknown: 0 });
 }
 
 /** A price for both cash and transfers is a cash price. */

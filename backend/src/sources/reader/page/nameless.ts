@@ -1,6 +1,12 @@
 // Names the currency of a row or card that has no words for it.
 import { CURRENCY_CODES, foldText } from '@rates/contract';
-import { isStrange, labelOf, nameIn, plainLabel } from '../language/labels';
+import {
+  amended,
+  isStrange,
+  labelOf,
+  nameIn,
+  plainLabel,
+} from '../language/labels';
 import { CERTAINTY, type Subject } from '../language/subject';
 import type { Token } from '../language/tokens';
 import { closest, hasAttributes, type Element } from './markup';
@@ -54,7 +60,7 @@ export function nameByMarkup(
       const label =
         first.token.type === 'label' ? first.token.label : plainLabel(0);
       const subject = { ...name, certainty: CERTAINTY.place };
-      first.token = { type: 'label', label: { ...label, subject } };
+      first.token = { type: 'label', label: amended(label, { subject }) };
     }
   }
 }

@@ -8,7 +8,7 @@ import {
   plainLabel,
   type Label,
 } from '../language/labels';
-import { agreedSubject, CERTAINTY } from '../language/subject';
+import { agreedSubject, CERTAINTY, type Subject } from '../language/subject';
 import type { Element } from './markup';
 
 const FLAG_CLASS =
@@ -40,32 +40,49 @@ export function labelOfPicture({
 }
 
 function labelOfNames(attributes: Element['attributes']): Label | undefined {
-  const { alt, title, src, class: classes = '' } = attributes;
-  const address = attributes['data-src'] ?? src ?? '';
-  const file = address.split(/[?#]/)[0]?.split('/').at(-1)?.split('.')[0] ?? '';
-  const names = [
-    file.slice(0, 60),
-    ...[...classes.slice(0, 200).matchAll(FLAG_CLASS)].map(
-      match => match[1] ?? '',
-    ),
-  ].map(name => name.replace(/flags?|icon|\d+x\d+/gi, ' '));
+  const { alt, title } = attributes;
   const labels = [
     labelOf(foldText(alt || title || '').replace(/flag|علم/, '')),
-    ...names.map(labelOfName),
-  ].filter(label => label.unknown === 0);
+  ];
+  const countries: (Subject | undefined)[] = [];
+  for (const written of namesIn(attributes)) {
+    const name = written.replace(/flags?|icon|\d+x\d+/gi, ' ');
+    labels.push(labelOfName(name));
+    countries.push(currencyOfCountry(foldText(name.replace(/[-_]/g, ' '))));
+  }
+  // Most pictures are neither a flag nor a heading.
+  return labels.some(isClear) || countries.some(Boolean)
+    ? labelAmong(labels.filter(isClear), countries)
+    : undefined;
+}
 
+/** The picture's file, and what its classes call a flag. */
+function namesIn(attributes: Element['attributes']): string[] {
+  const { src, class: classes = '' } = attributes;
+  const address = attributes['data-src'] ?? src ?? '';
+  const file = address.split(/[?#]/)[0]?.split('/').at(-1)?.split('.')[0] ?? '';
+  const names = [file.slice(0, 60)];
+  for (const [, name = ''] of classes.slice(0, 200).matchAll(FLAG_CLASS)) {
+    names.push(name);
+  }
+  return names;
+}
+
+function isClear(label: Label): boolean {
+  return label.unknown === 0 && (!!label.subject || !!onlySide(label));
+}
+
+function labelAmong(
+  labels: Label[],
+  countries: (Subject | undefined)[],
+): Label | undefined {
   const heading = labels.find(onlySide);
   if (heading) {
     return heading;
   }
   // Pictures are copied from row to row, so words beside them count for more.
   const subject = agreedSubject(
-    [
-      ...labels.map(label => label.subject),
-      ...names.map(name =>
-        currencyOfCountry(foldText(name.replace(/[-_]/g, ' '))),
-      ),
-    ].flatMap(named =>
+    [...labels.map(label => label.subject), ...countries].flatMap(named =>
       named && named.code !== 'EGP'
         ? [{ ...named, certainty: Math.min(named.certainty, CERTAINTY.place) }]
         : [],
