@@ -6,6 +6,7 @@ import {
   labelOfClasses,
   onlySide,
   type Kind,
+  type Label,
 } from '../language/labels';
 import { priceAmong, UNREADABLE } from '../language/numbers';
 import { checkLimit } from '../limits';
@@ -19,7 +20,7 @@ import {
 } from './columns';
 import type { Entry } from './entries';
 import { headerOf, type Heading } from './headings';
-import { closest, holds, type Element } from './markup';
+import { closest, hasAttributes, holds, type Element } from './markup';
 import { runsOf } from './runs';
 import type { PlacedFigure, Sheet } from './sheet';
 
@@ -235,12 +236,16 @@ function readLabelled(
   return { side, amount: isUnderHeader ? UNREADABLE : amount, at };
 }
 
+function labelIn(element: Element): Label | undefined {
+  return hasAttributes(element)
+    ? LABEL_ATTRIBUTES.flatMap(name => element.attributes[name] ?? [])
+        .map(labelOfClasses)
+        .find(onlySide)
+    : undefined;
+}
+
 /** Names in the markup can be wrong, so they count only where no words do. */
 function readByAttributes({ box, amount, at }: Value, entry: Entry): Found {
-  const labelIn = ({ attributes }: Element) =>
-    LABEL_ATTRIBUTES.flatMap(name => attributes[name] ?? [])
-      .map(labelOfClasses)
-      .find(onlySide);
   const isWholeEntry = ({ start, end }: Element) =>
     end - start >= entry.end - entry.start;
   const named = closest(box, each => isWholeEntry(each) || !!labelIn(each));
