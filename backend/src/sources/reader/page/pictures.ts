@@ -8,6 +8,7 @@ import {
   plainLabel,
   type Label,
 } from '../language/labels';
+import { remembered } from '../language/remembered';
 import { agreedSubject, CERTAINTY, type Subject } from '../language/subject';
 import type { Element } from './markup';
 
@@ -39,21 +40,34 @@ export function labelOfPicture({
     : undefined;
 }
 
+interface Clue {
+  label: Label | undefined;
+  country: Subject | undefined;
+}
+
+// Most pictures are neither a flag nor a heading, and come back at every poll.
+const clueInDescription = remembered(text =>
+  clueOf(labelOf(foldText(text).replace(/flag|علم/, '')), undefined),
+);
+const clueInName = remembered(written => {
+  const name = written.replace(/flags?|icon|\d+x\d+/gi, ' ');
+  return clueOf(
+    labelOfName(name),
+    currencyOfCountry(foldText(name.replace(/[-_]/g, ' '))),
+  );
+});
+
+function clueOf(written: Label, country: Subject | undefined): Clue | null {
+  const label = isClear(written) ? written : undefined;
+  return label || country ? { label, country } : null;
+}
+
 function labelOfNames(attributes: Element['attributes']): Label | undefined {
-  const { alt, title } = attributes;
-  const labels = [
-    labelOf(foldText(alt || title || '').replace(/flag|علم/, '')),
-  ];
-  const countries: (Subject | undefined)[] = [];
-  for (const written of namesIn(attributes)) {
-    const name = written.replace(/flags?|icon|\d+x\d+/gi, ' ');
-    labels.push(labelOfName(name));
-    countries.push(currencyOfCountry(foldText(name.replace(/[-_]/g, ' '))));
-  }
-  // Most pictures are neither a flag nor a heading.
-  return labels.some(isClear) || countries.some(Boolean)
-    ? labelAmong(labels.filter(isClear), countries)
-    : undefined;
+  const clues = [
+    clueInDescription(attributes.alt || attributes.title || ''),
+    ...namesIn(attributes).map(clueInName),
+  ].filter(clue => clue !== null);
+  return clues.length > 0 ? labelAmong(clues) : undefined;
 }
 
 /** The picture's file, and what its classes call a flag. */
@@ -72,17 +86,16 @@ function isClear(label: Label): boolean {
   return label.unknown === 0 && (!!label.subject || !!onlySide(label));
 }
 
-function labelAmong(
-  labels: Label[],
-  countries: (Subject | undefined)[],
-): Label | undefined {
+function labelAmong(clues: Clue[]): Label | undefined {
+  const labels = clues.map(clue => clue.label);
+  const countries = clues.map(clue => clue.country);
   const heading = labels.find(onlySide);
   if (heading) {
     return heading;
   }
   // Pictures are copied from row to row, so words beside them count for more.
   const subject = agreedSubject(
-    [...labels.map(label => label.subject), ...countries].flatMap(named =>
+    [...labels.map(label => label?.subject), ...countries].flatMap(named =>
       named && named.code !== 'EGP'
         ? [{ ...named, certainty: Math.min(named.certainty, CERTAINTY.place) }]
         : [],
