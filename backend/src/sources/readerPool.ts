@@ -9,6 +9,7 @@ import { messageOf } from '../core/errors';
 import type { Log } from '../core/log';
 import { ReadBreakdown } from './failures';
 import type { Limits } from './limits';
+import { optimiseLater } from './optimiseLater';
 import type { Outline } from './outline';
 import type { PageBytes, ReadOutcome, ReadTask } from './readerWorker';
 import { SourceError } from './sourceError';
@@ -86,7 +87,9 @@ export class ReaderPool {
     }
     const signal = AbortSignal.timeout(this.limits.readMs);
     try {
-      return await this.threads.run(task, { name, signal });
+      return await optimiseLater(() =>
+        this.threads.run(task, { name, signal }),
+      );
     } catch (error) {
       throw new ReadBreakdown(
         signal.aborted
