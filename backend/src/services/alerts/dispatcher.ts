@@ -17,6 +17,8 @@ export class Dispatcher {
   private readonly presences = new Map<string, Presence>();
   private readonly waiting = new Set<Presence>();
   private running?: Promise<void>;
+  /** A pass under way may already have read the trails that `run` is about. */
+  private passWanted = false;
   private stopped = false;
   private failing = false;
 
@@ -96,6 +98,7 @@ export class Dispatcher {
   /** Brings the trails up to date even if nobody waits, which wakes followers. */
   run(): void {
     if (!this.stopped) {
+      this.passWanted = true;
       this.running ??= this.drain();
     }
   }
@@ -126,11 +129,12 @@ export class Dispatcher {
       do {
         // What arrives in this turn of the event loop joins the batch.
         await yieldToRequests();
+        this.passWanted = false;
         await this.serveBatch(await this.currentTrails());
         if (this.waiting.size === 0) {
           await this.store.tidy?.();
         }
-      } while (this.waiting.size > 0 && !this.stopped);
+      } while ((this.passWanted || this.waiting.size > 0) && !this.stopped);
     } catch (err) {
       this.failWaiting(err);
     }
