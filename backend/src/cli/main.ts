@@ -7,6 +7,15 @@ if (existsSync('.env')) {
   process.loadEnvFile();
 }
 
+// `| head` closes the pipe early. The command carries on, to close what it opened.
+for (const output of [process.stdout, process.stderr]) {
+  output.on('error', (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EPIPE') {
+      throw error;
+    }
+  });
+}
+
 program
   .name('rates')
   .description('Collects and serves Egyptian bank rates and gold prices.');

@@ -14,7 +14,7 @@ import {
   tempFolder,
 } from '../sources/support/fakeSites';
 
-async function check(routes, args, environment = {}) {
+async function check(routes, args, environment = {}, onStart = () => {}) {
   const sites = await startSites(routes);
   const cwd = tempFolder();
   const env = {
@@ -23,12 +23,14 @@ async function check(routes, args, environment = {}) {
     SOURCES_BASE_URL: sites.url,
   };
   return new Promise(resolve =>
-    execFile(
-      process.execPath,
-      [builtFile('rates.js'), 'check', ...args],
-      { cwd, env },
-      (error, stdout, stderr) =>
-        resolve({ code: error?.code ?? 0, stdout, stderr, cwd, sites }),
+    onStart(
+      execFile(
+        process.execPath,
+        [builtFile('rates.js'), 'check', ...args],
+        { cwd, env },
+        (error, stdout, stderr) =>
+          resolve({ code: error?.code ?? 0, stdout, stderr, cwd, sites }),
+      ),
     ),
   );
 }
@@ -92,4 +94,14 @@ it('names an unknown source or a bad settings file, and polls nothing', async ()
     stderr: expect.stringContaining('qnb.url'),
     sites: { requests: [] },
   });
+});
+
+it('ends quietly when its output is cut short, as by `head`', async () => {
+  const { code, stderr } = await check(
+    { [ADIB]: html(ratesTable()) },
+    ['adib'],
+    {},
+    child => child.stdout.destroy(),
+  );
+  expect({ code, stderr }).toEqual({ code: 0, stderr: '' });
 });
