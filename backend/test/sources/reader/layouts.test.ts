@@ -239,6 +239,8 @@ describe('data', () => {
         `<div data-rates="${escaped(json(records))}"></div>`,
       ),
       XML: `<?xml version="1.0"?>${xml}`,
+      'a .NET data set': `<DataSet><diffgr:diffgram>${xml}</diffgr:diffgram></DataSet>`,
+      'a field that spells "ExChange"': json({ ExChangeRates: records }),
       'XML in XML': `<string xmlns="http://tempuri.org/">${escaped(xml)}</string>`,
       'XML with one long element': `<rates ${each(r => `${r.code}Bbuy="${r.cash[0]}" ${r.code}Bsell="${r.cash[1]}" ${r.code}Tbuy="${r.transfer[0]}" ${r.code}Tsell="${r.transfer[1]}" `)}/>`,
     }),

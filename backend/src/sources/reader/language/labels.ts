@@ -67,6 +67,8 @@ const REWORDINGS: [RegExp, string][] = [
     'transfer ',
   ],
   [/['’]s\b/g, ''],
+  // "ExChange" and the wrapper of a .NET data set head no column of changes.
+  [/\b(?:ex[ -]change|diffgram)/g, 'exchange'],
   [/last (?:week|month|year)/g, 'previous'],
   // A remark, not a banknote.
   [/^(?:please |important )?note\b(?! (?:buy|sell|rate))/g, 'remark'],
