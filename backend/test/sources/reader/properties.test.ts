@@ -19,9 +19,27 @@ function validReadings(page: string, design: Design) {
   }
 }
 
-it('reads every price from any layout, wording and unit', () => {
+function expectOnly(written: unknown[], page: string, design: Design) {
+  for (const reading of validReadings(page, design)) {
+    expect(written, page).toContainEqual(reading);
+  }
+}
+
+const splitBy = (join: (head: string, tail: string) => string) =>
+  fc.tuple(designs, fc.integer({ min: -4, max: 4 })).map(([design, cut]) => ({
+    ...design,
+    write: (price: string) => join(price.slice(0, cut), price.slice(cut)),
+  }));
+
+it.each([
+  ['from any layout, wording and unit', designs],
+  [
+    'whose digits a tag splits',
+    splitBy((head, tail) => `<b>${head}</b>${tail}`),
+  ],
+])('reads every price %s', (_, drawn) => {
   fc.assert(
-    fc.property(designs, design => {
+    fc.property(drawn, design => {
       const { page, expected } = writePage(design);
       expect(new Set(validReadings(page, design)), page).toEqual(
         new Set(expected),
@@ -31,13 +49,24 @@ it('reads every price from any layout, wording and unit', () => {
   );
 });
 
+it('gives a written price or none when spaces split the digits', () => {
+  fc.assert(
+    fc.property(
+      splitBy((head, tail) => `${head} ${tail}`),
+      design => {
+        const { page, written } = writePage(design);
+        expectOnly(written, page, design);
+      },
+    ),
+    RUNS,
+  );
+});
+
 it('gives a written price or none when a row is flawed', () => {
   fc.assert(
     fc.property(designs, flaws, (design, flaw) => {
       const { page, written } = writePage(design, flaw);
-      for (const reading of validReadings(page, design)) {
-        expect(written, page).toContainEqual(reading);
-      }
+      expectOnly(written, page, design);
     }),
     RUNS,
   );
@@ -47,10 +76,7 @@ it('gives a written price or none when the page is cut short', () => {
   fc.assert(
     fc.property(designs, fc.nat(), (design, cut) => {
       const { page, written } = writePage(design);
-      const part = page.slice(0, cut % page.length);
-      for (const reading of validReadings(part, design)) {
-        expect(written, part).toContainEqual(reading);
-      }
+      expectOnly(written, page.slice(0, cut % page.length), design);
     }),
     RUNS,
   );

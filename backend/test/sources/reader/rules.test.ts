@@ -41,6 +41,26 @@ describe('units', () => {
     expect(prices(page)).toEqual({ USD: CASH.USD, SEK: '4.501/4.55' });
   });
 
+  it("refuses a 1 after a name that may be a count or the price's first digit", () => {
+    const page = [
+      ['USD', 52.1, 52.2],
+      ['EUR', 57.1, 57.3],
+      ['KWD', '<b>1</b>70.15', '<b>1</b>70.95'],
+    ].map(
+      ([code, buy, sell]) =>
+        `<p>Buy ${code} ${buy}</p><p>Sell ${code} ${sell}</p>`,
+    );
+    expect(prices(page.join(''))).toEqual({
+      USD: '52.1/52.2',
+      EUR: '57.1/57.3',
+    });
+  });
+
+  it("keeps the yen's 100 apart from a price that touches it", () => {
+    const page = `<p>Currency Buy Sell</p><p>USD 48.1 48.2</p><p><b>JPY 100</b>32.1 32.4</p>`;
+    expect(prices(page)).toEqual({ USD: CASH.USD, JPY: '32.1/32.4' });
+  });
+
   it('reads piastres, with or without a hint', () => {
     const page = table(
       HEADER,
@@ -113,7 +133,10 @@ describe('a bad row', () => {
     [-48.1, 48.2, /buy -48.1 is out of line/],
     ['48.1O', 48.2, /buy price is not one clear number/],
     ['48.1<sup>1</sup>', 48.2, /buy price is not one clear number/],
+    ['48.1¹', 48.2, /buy price is not one clear number/],
     ['48 .10', 48.2, /buy price is not one clear number/],
+    ['48.1 2', '48.2 2', /buy price is not one clear number/],
+    ['1 48.1', '1 48.2', /buy price is not one clear number/],
     [48.1, '48..2', /sell price is not one clear number/],
     [48.1, 'call us', /not one clear number/],
   ])('skips %s and %s, and keeps the rest', (buy, sell, reason) => {
@@ -122,6 +145,22 @@ describe('a bad row', () => {
     expect(read(page).skipped).toEqual([
       { code: 'USD', reason: expect.stringMatching(reason) },
     ]);
+  });
+
+  it('does not take two split prices for four', () => {
+    const page = [
+      divs(
+        'Currency',
+        'Cash buy',
+        'Cash sell',
+        'Transfer buy',
+        'Transfer sell',
+      ),
+      divs('USD', '-', '-', '48.12 49', '48.22 49'),
+      divs('EUR', 52.3, 52.7, 52.35, 52.65),
+      divs('SAR', 12.7, 12.86, 12.8, 12.85),
+    ].join('');
+    expect(prices(page)).toEqual(OTHERS);
   });
 
   it('does not hide a bad cash price behind the transfer price', () => {

@@ -322,6 +322,15 @@ describe('a table with one pair of prices', () => {
         row(...usd, ...eur),
         row(...sar, 'INR', 0.57, 0.58),
       ),
+      'room to spare beside the last currency': table(
+        row('', 'Buy', 'Sell', '', 'Buy', 'Sell'),
+        row(...usd, ...eur),
+        row(...sar, '', '', ''),
+      ),
+      'headings as pictures for one language': table(
+        row('', '<img src="buy_ar.gif">', '<img src="Sell-AR.gif">'),
+        body,
+      ),
       'labels in each row': table(
         eachCash(r => row(r.code, 'Sell', r.cash[1], 'Buy', r.cash[0])),
       ),
@@ -408,6 +417,10 @@ describe('a table with one pair of prices', () => {
           row(r.code, r.cash[0], '0.02', r.cash[1], '<img src=up.gif>'),
         ),
       ),
+      'headings over a unit and its price': table(
+        '<tr><td><td colspan=2>Buy<td colspan=2>Sell</tr>',
+        eachCash(r => row(r.code, 1, r.cash[0], 1, r.cash[1])),
+      ),
       'footnote marks on its headings': table(
         row('', 'Buy<sup>1</sup>', 'Sell<sup>2</sup>'),
         body,
@@ -420,6 +433,25 @@ describe('a table with one pair of prices', () => {
             r.code,
             ...r.cash.map(p => `<b>${p.slice(0, -1)}&#8203;</b>${p.at(-1)}`),
           ),
+        ),
+      ),
+      'prices split by a word processor': table(
+        HEADER,
+        eachCash(r =>
+          row(
+            r.code,
+            `<p>${tags('span', r.cash[0].split(/(?=\.)/))}<o:p></o:p></p>`,
+            ` <div><font>${tags('font', [...r.cash[1]])}</font></div> `,
+          ),
+        ),
+      ),
+      "an editor's marks inside prices": table(
+        HEADER,
+        body.replaceAll('.', '&#xFEFF;.<a name="_GoBack"></a>'),
+      ),
+      'a line of spans in each row': table(
+        ...[['Currency', 'Buy', 'Sell'], usd, ['JPY', '', ''], eur, sar].map(
+          cells => row(`<p>${tags('span', cells)}</p>`),
         ),
       ),
       'a note on yen in the header': table(

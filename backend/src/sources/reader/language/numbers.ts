@@ -32,15 +32,19 @@ export function isUnitCount({ value }: Amount): boolean {
   return value === 1 || value === 10 || value === 100 || value === 1000;
 }
 
+/** A whole number beside a fraction may be one price that was split in two. */
+export function mayBeFragment({ value }: Amount): boolean {
+  return value !== 0 && Number.isInteger(value);
+}
+
 /** The price among numbers that stand together, such as "48.25 ▲0.05". */
 export function priceAmong(amounts: Amount[]): Amount {
   const size = ({ value, grouped }: Amount) => Math.abs(grouped ?? value);
   const [price = BLANK, ...others] = amounts.toSorted(
     (a, b) => size(b) - size(a),
   );
-  // A whole number beside a fraction may be one price that was split in two.
   const standsOut =
-    !Number.isInteger(price.value) &&
+    !amounts.some(mayBeFragment) &&
     others.every(other => size(other) < size(price) / 20);
   return others.length === 0 || standsOut ? price : UNREADABLE;
 }

@@ -21,6 +21,11 @@ export type Token =
 
 export const BLANK_TOKEN: Token = { type: 'blank', amount: BLANK };
 
+/** A letter that touches a number makes it unreadable. */
+export const GARBLE = 'x';
+/** A footnote's mark, or one more decimal. */
+const RAISED_DIGIT = /[⁰¹²³⁴-⁹](?<=\p{Nd}.)/gu;
+
 const NOTHING =
   /^(?:[-–—_*. ]+|- ?\/ ?-|n[/.]?a\.?|nil|null|غير متاح|غير متوفر|لا يوجد)$/;
 const MONTH =
@@ -95,7 +100,7 @@ export function mixedTokensOf(text: string): Token[] {
   ) {
     return [PROSE];
   }
-  const folded = foldText(text.normalize('NFKC'));
+  const folded = foldText(text.replace(RAISED_DIGIT, GARBLE).normalize('NFKC'));
   if (NOTHING.test(folded)) {
     // "- / -" stands for two prices.
     return folded.split(/(?<=-) ?\//).map(() => BLANK_TOKEN);

@@ -70,8 +70,14 @@ export function isName(cell: Cell): cell is Cell & { subject: Subject } {
   return !!cell.subject && cell.subject.code !== 'EGP' && !isValue(cell);
 }
 
+function isOneUnit({ numbers }: Cell): boolean {
+  return numbers.length === 1 && numbers[0]?.value === 1;
+}
+
 export function amountIn(cells: Cell[]): Amount {
-  const numbers = cells.flatMap(cell => cell.numbers);
+  const numbers = cells
+    .filter(cell => cells.length === 1 || !isOneUnit(cell))
+    .flatMap(cell => cell.numbers);
   const isBlank = cells.every(cell => cell.isEmpty || cell.sides.length > 0);
   return numbers.length > 0 || isBlank ? priceAmong(numbers) : UNREADABLE;
 }
@@ -90,6 +96,17 @@ export function withDittos(row: Cell[], previous: Cell[]): Cell[] {
           ) ?? cell,
       )
     : row;
+}
+
+/** Where currencies stand side by side, the last row may have room to spare. */
+export function withoutSpareRoom(row: Cell[], previous: Cell[]): Cell[] {
+  const end = row.findLast(cell => !cell.isEmpty)?.to ?? Infinity;
+  const names = previous.filter(isName);
+  const isSpare = names.some(
+    ({ from, subject }) =>
+      from >= end && subject.code !== names[0]?.subject.code,
+  );
+  return isSpare ? row.filter(cell => cell.from < end) : row;
 }
 
 /** Whose price a cell holds, by the names in its row. */

@@ -1,5 +1,10 @@
 import { nameIn } from '../language/labels';
-import { BLANK, isUnitCount, type Amount } from '../language/numbers';
+import {
+  BLANK,
+  isUnitCount,
+  mayBeFragment,
+  type Amount,
+} from '../language/numbers';
 import type { Heading } from './headings';
 import { closest, holds, shownChildren, type Element } from './markup';
 import { labelsIn, type Piece } from './pieces';
@@ -30,6 +35,9 @@ export function fitColumns(
   if (cells.findIndex(({ type }) => type !== 'blank') >= columns.length) {
     return undefined;
   }
+  if (numbers.length === columns.length && mayBeHalves(numbers, values)) {
+    return undefined;
+  }
   const [first, ...afterFirst] = numbers;
   const isFirstACount =
     first &&
@@ -57,6 +65,20 @@ export function fitColumns(
   }
   return columns.map(
     column => numbers[priced.indexOf(column)] ?? { ...first, amount: BLANK },
+  );
+}
+
+/** Two prices in halves would count out as four, in the place of two blanks. */
+function mayBeHalves(numbers: Value[], values: Value[]): boolean {
+  const blanks = values.filter(({ type }) => type === 'blank');
+  const wholes = numbers
+    .map(({ amount }) => amount)
+    .filter(({ value }) => Number.isInteger(value));
+  return (
+    numbers.length > 3 &&
+    blanks.length > 1 &&
+    wholes.length > 1 &&
+    wholes.some(mayBeFragment)
   );
 }
 

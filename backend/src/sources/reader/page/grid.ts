@@ -1,6 +1,6 @@
 // Places a table's cells in rows and columns, as their spans direct.
 import { checkLimit } from '../limits';
-import { closest, type Element } from './markup';
+import { closest, isTableCell, type Element } from './markup';
 
 export interface GridCell {
   element: Element;
@@ -20,8 +20,7 @@ export function gridsOf(
   const tables = new Map<Element, Map<Element, Element[]>>();
   for (const cell of elements) {
     // A cell that was not laid out is not shown.
-    const isCell =
-      (cell.tag === 'td' || cell.tag === 'th') && cell.end > cell.start;
+    const isCell = isTableCell(cell) && cell.end > cell.start;
     const row = isCell ? closest(cell, ({ tag }) => ROWS.has(tag)) : undefined;
     const table = closest(row, ({ tag, parent }) => tag === 'table' || !parent);
     if (row && table && isWanted(table)) {

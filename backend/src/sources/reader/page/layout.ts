@@ -1,7 +1,4 @@
 // Turns elements into the pieces that a visitor sees, in reading order.
-import { foldText } from '@rates/contract';
-import { labelOf, nameIn } from '../language/labels';
-import { CERTAINTY } from '../language/subject';
 import {
   BLANK_TOKEN,
   mixedTokensOf,
@@ -11,6 +8,7 @@ import {
 import { keepCompiled } from '../keepCompiled';
 import { checkLimit } from '../limits';
 import { chosenKind, shownValue } from './controls';
+import { isRowOfCells, isStackOfNames } from './inlineCells';
 import { hasAttributes, textIn, type Element } from './markup';
 import { labelOfFlag, labelOfPicture } from './pictures';
 import type { Piece } from './pieces';
@@ -25,9 +23,6 @@ const LINKS = tags('a button');
 /** A link with more pieces is a whole card, or was never closed. */
 const LONGEST_LINK = 3;
 const LONGEST_ROW = 16;
-const FEWEST_STACKED = 3;
-const FIRST_LINES = 16;
-const LONGEST_NAME = 40;
 const MARGINS = tags('header footer nav aside marquee template');
 const MINOR_CLASS =
   /ticker|marquee|^(?!.*(?:md|lg)[:-]).*(?<!\S)(?:hidden|hide|d-none)(?!\S)/i;
@@ -94,7 +89,7 @@ class Layout {
         this.visitControl(child, box, isMinor);
       } else if (child.tag === 'sup' && /^\d$/.test(textIn(child))) {
         this.run.appendRaised(textIn(child));
-      } else if (!UNSEEN.has(child.tag)) {
+      } else if (!UNSEEN.has(child.tag) && !isBookmark(child)) {
         const label = hasAttributes(child) && labelOfPicture(child);
         if (label) {
           this.add({ type: 'label', label }, box, isMinor);
@@ -172,38 +167,12 @@ function isLink({ tag, attributes }: Element): boolean {
   );
 }
 
+/** Word leaves one where the cursor last stood, often inside a price. */
+function isBookmark({ tag, attributes, children }: Element): boolean {
+  return tag === 'a' && children.length === 0 && 'name' in attributes;
+}
+
 function isHidden({ attributes }: Element): boolean {
   const { hidden, style } = attributes;
   return hidden !== undefined || (!!style && HIDDEN_STYLE.test(style));
-}
-
-/** Elsewhere a line break parts the words of one name or heading. */
-function isStackOfNames({ children }: Element): boolean {
-  if (children.length < 2 * FEWEST_STACKED - 1) {
-    return false;
-  }
-  const lines = children.slice(0, FIRST_LINES).map(textIn);
-  const codes = lines
-    .filter(line => line.length <= LONGEST_NAME)
-    .flatMap(line => nameIn(labelOf(foldText(line))) ?? [])
-    .filter(({ certainty }) => certainty === CERTAINTY.named)
-    .map(({ code }) => code);
-  return new Set(codes).size >= FEWEST_STACKED;
-}
-
-/** Three or more spans side by side are cells; fewer are parts of one phrase. */
-function isRowOfCells({ tag, children, attributes }: Element): boolean {
-  if (children.length < 2) {
-    return false;
-  }
-  let cells = 0;
-  for (const child of children) {
-    if (typeof child !== 'string') {
-      cells += child.tag === 'br' || child.tag === 'img' ? 0 : 1;
-    } else if (child.trim() !== '') {
-      return false;
-    }
-  }
-  const fewest = attributes.class?.includes('tabs') ? 2 : 3;
-  return cells >= fewest && tag !== 'td' && tag !== 'th';
 }

@@ -94,6 +94,10 @@ export function isTitle({ tag }: Element): boolean {
   return /^(?:h\d|caption|legend)$/.test(tag);
 }
 
+export function isTableCell({ tag }: Element): boolean {
+  return tag === 'td' || tag === 'th';
+}
+
 export function holds(element: Element, at: number): boolean {
   return element.start <= at && at < element.end;
 }

@@ -15,6 +15,8 @@ import type { Element } from './markup';
 const FLAG_CLASS =
   /(?:^|\s)(?:fi|[\w-]*(?:flag|currency)(?:-icon)?)[-_ ]+([a-z]{2,3})(?=\s|$)/gi;
 
+const LANGUAGE_SUFFIX = /[-_](?:ar|en)$/i;
+
 const FLAG_EMOJI = /^\p{Regional_Indicator}{2}$/u;
 /** From the letter of a flag emoji to the same letter in lower case. */
 const EMOJI_OFFSET = 0x1f1e6 - 0x61;
@@ -52,7 +54,7 @@ const clueInDescription = remembered(text =>
 const clueInName = remembered(written => {
   const name = written.replace(/flags?|icon|\d+x\d+/gi, ' ');
   return clueOf(
-    labelOfName(name),
+    labelOfName(name.replace(LANGUAGE_SUFFIX, '')),
     currencyOfCountry(foldText(name.replace(/[-_]/g, ' '))),
   );
 });

@@ -11,6 +11,7 @@ import {
   isValue,
   rowSubject,
   withDittos,
+  withoutSpareRoom,
   type Cell,
 } from './cells';
 import { gridsOf, type GridCell } from './grid';
@@ -45,8 +46,9 @@ export function readTables(sheet: Sheet, elements: Element[]): void {
         header = [];
       } else if (header.length > 0 && row.length > 1) {
         isBelowHeader ||= row.some(isValue);
-        previous = withDittos(row, previous);
-        readRow(sheet, previous, header.flat());
+        const named = withDittos(row, previous);
+        readRow(sheet, named, previous, header.flat());
+        previous = named;
       }
     }
   }
@@ -83,10 +85,17 @@ function headsSomethingElse(row: Cell[]): boolean {
   return !row.some(isValue) && isOtherHeader(row.flatMap(cell => cell.labels));
 }
 
-function readRow(sheet: Sheet, row: Cell[], header: Cell[]): void {
+function readRow(
+  sheet: Sheet,
+  row: Cell[],
+  previous: Cell[],
+  header: Cell[],
+): void {
   const above = (cell: GridCell) =>
     header.filter(({ from, to }) => from < cell.to && cell.from < to).reverse();
-  const figures = linesUp(row, header) ? figuresOf(row, above) : undefined;
+  const figures = linesUp(row, header)
+    ? figuresOf(withoutSpareRoom(row, previous), above)
+    : undefined;
   if (
     figures &&
     figures.length > 0 &&

@@ -1,9 +1,10 @@
 import { westernDigits } from '@rates/contract';
+import { GARBLE } from '../language/tokens';
 
 const MAY_CONTINUE = /^[a-z\p{Nd}.,٫٬]/u;
-const NO_WIDTH = '\u200B';
-/** A letter that touches a number makes it unreadable. */
-const GARBLE = 'x';
+const NO_WIDTH = /[\u200B\uFEFF]/g;
+const UNIT_COUNT = /(?<![\d.,])1(?:00)?$/;
+const LONGEST_INDENT = 200;
 
 /** Joins the texts of elements that share a line. */
 export class TextRun {
@@ -13,18 +14,14 @@ export class TextRun {
 
   append(written: string): void {
     // Editors leave spaces of no width, even inside numbers.
-    const more = written.includes(NO_WIDTH)
-      ? written.replaceAll(NO_WIDTH, '')
-      : written;
+    const more = written.replace(NO_WIDTH, '');
     if (this.text === '') {
       this.text = this.ending = more;
     } else if (more !== '') {
       const before = this.ending.slice(-16);
-      const isJoined =
-        MAY_CONTINUE.test(more) &&
-        (continuesNumber(before, more) || continuesWord(before, more));
-      this.text += isJoined ? more : ` ${more}`;
-      this.ending = isJoined ? before + more : more;
+      const joint = MAY_CONTINUE.test(more) ? this.jointOf(before, more) : ' ';
+      this.text += joint + more;
+      this.ending = joint === '' ? before + more : more;
     }
   }
 
@@ -44,6 +41,18 @@ export class TextRun {
     this.text = this.ending = '';
     return text.trim();
   }
+
+  private jointOf(before: string, next: string): string {
+    if (!continuesNumber(before, next)) {
+      return continuesWord(before, next) ? '' : ' ';
+    }
+    const [count] = UNIT_COUNT.exec(westernDigits(before)) ?? [];
+    if (!count || !/^\p{Nd}/u.test(next) || !mayHoldName(this.text)) {
+      return '';
+    }
+    // `DKK <b>1</b>7.65` is 17.65, or one krone at 7.65.
+    return count === '1' ? GARBLE : ' ';
+  }
 }
 
 /** Editors split numbers with tags, as in `48.<b>25</b>`. */
@@ -53,10 +62,11 @@ function continuesNumber(before: string, next: string): boolean {
     return false;
   }
   const [tail] = /^[\d.,]+/.exec(westernDigits(next.slice(0, 16))) ?? [];
-  const mayBeUnitCount = /^1(00)?$/.test(head) && /^\d/.test(tail ?? '');
-  return (
-    !!tail && !mayBeUnitCount && /^\d+[.,]\d*$|^\d{1,3}$/.test(head + tail)
-  );
+  return !!tail && /^\d+[.,]\d*$|^\d{1,3}$/.test(head + tail);
+}
+
+function mayHoldName(line: string): boolean {
+  return line.length > LONGEST_INDENT || /[\p{L}\p{S}]/u.test(line);
 }
 
 /** As in `<b>B</b>uy`. */
